@@ -1,0 +1,24 @@
+import type { Side } from '@/lib/pose/types';
+
+/** Carries the JSON strings of the watch protocol. Any message may be lost, repeated or late. */
+export type WatchTransport = {
+  subscribeToMessages(listener: (message: string) => void): () => void;
+  /** Reports the current state at once, then every change. */
+  subscribeToLink(listener: (isLinked: boolean) => void): () => void;
+  send(message: string): void;
+};
+
+export type WatchPunch = {
+  side: Side;
+  /** When the punch was thrown, on the phone's monotonic clock. */
+  timeMs: number;
+};
+
+export type WatchCommand = 'pause' | 'resume' | 'end';
+
+/** What the watch shows of the phone's camera session. */
+export type PhoneSessionState = {
+  status: 'idle' | 'active' | 'paused';
+  count: number;
+  isAssistEnabled: boolean;
+};
