@@ -35,3 +35,30 @@ export type PoseFrame = {
   /** Null when the frame holds no person. */
   pose: Pose | null;
 };
+
+/** One camera frame as it lies in memory, at four bytes a pixel. */
+export type PixelBuffer = {
+  pixels: ArrayBuffer;
+  /** Size of the buffer in pixels, before rotation. */
+  width: number;
+  height: number;
+  /** A multiple of 4, and at least `4 * width`. */
+  bytesPerRow: number;
+  channelOrder: 'RGBA' | 'BGRA';
+  /** The clockwise rotation that makes the buffer upright. */
+  rotationDegrees: 0 | 90 | 180 | 270;
+  /** True when the picture is flipped left to right once it is upright. */
+  isMirrored: boolean;
+};
+
+export type Size = { width: number; height: number };
+
+/** A square region of interest, in pixels of the upright, unmirrored frame. */
+export type Roi = { centerX: number; centerY: number; size: number };
+
+/** What the model found in one ROI. */
+export type Detection = {
+  pose: Pose;
+  /** The ROI that frames this subject as the model expects. */
+  roi: Roi;
+};
