@@ -1,3 +1,5 @@
+import type { TitleId } from '@/constants/titles';
+
 /** A calendar day in the user's time zone, as `YYYY-MM-DD`. */
 export type LocalDate = string;
 
@@ -38,3 +40,33 @@ export type Clip = {
   /** Null when the clip holds no punch. */
   firstPunchOffsetMs: number | null;
 };
+
+/** A calendar month, as `YYYY-MM`. */
+export type YearMonth = string;
+
+/** The sessions whose `localDate` is in one month, with their clips. */
+export type MonthRecords = { sessions: Session[]; clips: Clip[] };
+
+export type History = Record<YearMonth, MonthRecords>;
+
+export type Settings = {
+  dailyGoal: number;
+  soundOn: boolean;
+  voiceOn: boolean;
+  defaultCamera: CameraFacing;
+  watchAssist: boolean;
+  diagnosticsOptIn: boolean;
+  shareTitleId: TitleId | null;
+  onboarded: boolean;
+  appearance: 'system' | 'light' | 'dark';
+  language: 'system' | 'en' | 'ja';
+};
+
+/** `goal` is in force from `localDate` until the next entry. */
+export type GoalLogEntry = { localDate: LocalDate; goal: number };
+
+export type EarnedTitle = { titleId: TitleId; earnedAt: string };
+
+export type DayTotal = { localDate: LocalDate; total: number; goal: number; goalMet: boolean };
+
+export type WeekTotal = { startDate: LocalDate; total: number };

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+import { TITLES } from '@/constants/titles';
+
+// These schemas check types only: format checks make a ten-year history several times slower to
+// load. `lib/backup` adds formats and ranges for imported files.
+
+export const titleIdSchema = z.enum(TITLES.map(({ id }) => id));
+const cameraFacingSchema = z.enum(['front', 'rear']);
+
+export const sessionSchema = z.object({
+  id: z.string(),
+  startedAt: z.string(),
+  endedAt: z.string(),
+  source: z.enum(['camera', 'watch']),
+  count: z.number(),
+  bridgedCount: z.number(),
+  correctedCount: z.number(),
+  edited: z.boolean(),
+  camera: cameraFacingSchema.nullable(),
+  clipId: z.string().nullable(),
+  localDate: z.string(),
+  activeDurationMs: z.number(),
+  paceBucketCounts: z.array(z.number()),
+});
+
+export const clipSchema = z.object({
+  id: z.string(),
+  sessionId: z.string(),
+  fileUri: z.string(),
+  durationMs: z.number(),
+  createdAt: z.string(),
+  label: z.string(),
+  firstPunchOffsetMs: z.number().nullable(),
+});
+
+export const settingsSchema = z.object({
+  dailyGoal: z.number(),
+  soundOn: z.boolean(),
+  voiceOn: z.boolean(),
+  defaultCamera: cameraFacingSchema,
+  watchAssist: z.boolean(),
+  diagnosticsOptIn: z.boolean(),
+  shareTitleId: titleIdSchema.nullable(),
+  onboarded: z.boolean(),
+  appearance: z.enum(['system', 'light', 'dark']),
+  language: z.enum(['system', 'en', 'ja']),
+});
