@@ -1,4 +1,9 @@
-import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import {
+  type AudioPlayer,
+  createAudioPlayer,
+  setAudioModeAsync,
+  setIsAudioActiveAsync,
+} from 'expo-audio';
 
 import type { SoundName, SoundPlayer } from '../feedback';
 
@@ -24,6 +29,11 @@ function createPlayerPool(assetId: number, playerCount = 1): () => void {
   return () => players[playCount++ % playerCount]?.play();
 }
 
+/** iOS refuses the audio session during a call. Counting continues without sound. */
+function reportAudioError(error: unknown): void {
+  console.warn('Audio playback is unavailable.', error);
+}
+
 export function createSoundPlayer(): SoundPlayer {
   let pools: Record<SoundName, () => void> | undefined;
 
@@ -39,15 +49,20 @@ export function createSoundPlayer(): SoundPlayer {
 
   return {
     async prepare() {
-      loadPools();
-      await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
+      try {
+        loadPools();
+        await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
+        // iOS announces a call only to an active audio session; see modules/call-observer.
+        await setIsAudioActiveAsync(true);
+      } catch (error) {
+        reportAudioError(error);
+      }
     },
     play(name) {
       try {
         loadPools()[name]();
       } catch (error) {
-        // iOS refuses the audio session during a call. Counting continues without sound.
-        console.warn(`Sound "${name}" did not play.`, error);
+        reportAudioError(error);
       }
     },
   };
