@@ -3,7 +3,7 @@ import type { Side } from '@/lib/pose/types';
 /** Carries the JSON strings of the watch protocol. Any message may be lost, repeated or late. */
 export type WatchTransport = {
   subscribeToMessages(listener: (message: string) => void): () => void;
-  /** Reports the current state at once, then every change. */
+  /** Reports the current state as soon as it is known, then every change. */
   subscribeToLink(listener: (isLinked: boolean) => void): () => void;
   send(message: string): void;
 };
