@@ -6,6 +6,12 @@ async function listKeys(storage: KeyValueStorage): Promise<string[]> {
   return (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
 }
 
+/** Resolves to null when the row cannot be read. */
+async function readRowText(storage: KeyValueStorage, key: string): Promise<string | null> {
+  const entries = await storage.multiGet([key]).catch(() => []);
+  return entries[0]?.[1] ?? null;
+}
+
 /** Rejects when a listed row has no value: treating it as absent would later overwrite it. */
 export async function readRowTexts(storage: KeyValueStorage): Promise<Map<string, string>> {
   const keys = await listKeys(storage);
@@ -25,18 +31,22 @@ export async function readRawRows(
 ): Promise<Record<string, string | null>> {
   const rawRows: Record<string, string | null> = {};
   for (const key of (await listKeys(storage)).sort()) {
-    const entries = await storage.multiGet([key]).catch(() => []);
-    rawRows[key] = entries[0]?.[1] ?? null;
+    rawRows[key] = await readRowText(storage, key);
   }
   return rawRows;
 }
 
-/** Copies `row` to a key that is never loaded or overwritten, then removes the original. */
+/**
+ * Copies `row` to a key that is never loaded or overwritten, then removes the original. If the copy
+ * reads back differently, the fault is in reading and the original may be intact, so it stays.
+ */
 export async function setRowAside(
   storage: KeyValueStorage,
   row: RejectedRow,
   uniqueId: string,
 ): Promise<void> {
-  await storage.setItem(`${SET_ASIDE_KEY_PREFIX}${row.key}:${uniqueId}`, row.text);
-  await storage.removeItem(row.key);
+  const copyKey = `${SET_ASIDE_KEY_PREFIX}${row.key}:${uniqueId}`;
+  await storage.setItem(copyKey, row.text);
+  const isCopyVerified = (await readRowText(storage, copyKey)) === row.text;
+  await storage.removeItem(isCopyVerified ? row.key : copyKey);
 }
