@@ -1,0 +1,87 @@
+/** Colours that are the same in both themes: the brand, rewards, and camera and video screens. */
+const FIXED_COLORS = {
+  indigo: '#3E4260',
+  indigoDark: '#2E3250',
+  indigoLight: '#5A5E7A',
+  cream: '#FFEAD7',
+  gold: '#D4AF37',
+  flame: '#F97316',
+  white: '#FFFFFF',
+  black: '#0A0A0A',
+  ink: '#1A1A1A',
+  transparentBlack: 'rgba(10, 10, 10, 0)',
+  scrim: 'rgba(10, 10, 10, 0.6)',
+  heavyScrim: 'rgba(10, 10, 10, 0.88)',
+  /** Text and fills on the screen background, which is dark in both themes. */
+  onBackgroundMuted: '#C9CAD8',
+  onBackgroundFill: 'rgba(255, 255, 255, 0.14)',
+  onBackgroundDivider: 'rgba(255, 255, 255, 0.18)',
+  videoPanel: '#1C1C1E',
+  videoControl: 'rgba(58, 58, 60, 0.92)',
+  videoTrack: 'rgba(255, 255, 255, 0.3)',
+  signalGreen: '#30D158',
+  signalAmber: '#FF9F0A',
+  signalRed: '#FF453A',
+};
+
+const LIGHT_COLORS = {
+  ...FIXED_COLORS,
+  background: '#3E4260',
+  backgroundEnd: '#363A58',
+  card: '#FFFFFF',
+  subtleFill: '#F5F5F7',
+  divider: '#E5E5EA',
+  track: '#E5E5EA',
+  text: '#1A1A1A',
+  textMuted: '#666666',
+  accentText: '#2E3250',
+  accentFill: '#3E4260',
+  onAccentFill: '#FFFFFF',
+  accentTint: '#ECECF3',
+  chartBar: '#5A5E7A',
+  rewardStart: '#FAF0D2',
+  rewardEnd: '#FFFCF3',
+  rewardText: '#7A5F00',
+  success: '#1F7A35',
+  warning: '#B25000',
+  error: '#D70015',
+  onError: '#FFFFFF',
+  tabBar: '#2E3250',
+};
+
+export type ThemeColors = typeof LIGHT_COLORS;
+export type ColorName = keyof ThemeColors;
+
+const DARK_COLORS: ThemeColors = {
+  ...FIXED_COLORS,
+  background: '#0A0A0A',
+  backgroundEnd: '#0A0A0A',
+  card: '#1C1C1E',
+  subtleFill: '#2C2C2E',
+  divider: '#38383A',
+  track: '#3A3A3C',
+  text: '#FFFFFF',
+  textMuted: '#AEAEB2',
+  accentText: '#FFEAD7',
+  accentFill: '#FFEAD7',
+  onAccentFill: '#2E3250',
+  accentTint: '#2E3250',
+  chartBar: '#9296B8',
+  rewardStart: '#3A3218',
+  rewardEnd: '#24221C',
+  rewardText: '#E3C45C',
+  success: '#30D158',
+  warning: '#FF9F0A',
+  error: '#FF453A',
+  onError: '#0A0A0A',
+  tabBar: '#2E3250',
+};
+
+export const THEME_COLORS = { light: LIGHT_COLORS, dark: DARK_COLORS };
+
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
+export const SCREEN_GUTTER = SPACING.lg;
+export const RADIUS = { control: 12, button: 16, card: 20, sheet: 32, pill: 999 } as const;
+export const DURATION_MS = { fast: 150, normal: 250, slow: 400 } as const;
+export const MIN_TOUCH_SIZE = 44;
+export const TAB_BAR_HEIGHT = 68;

@@ -1,0 +1,57 @@
+import { I18n } from 'i18n-js';
+
+import { en } from '@/locales/en';
+import { ja } from '@/locales/ja';
+import type { TranslationKey } from '@/locales/types';
+
+import type { Locale } from './resolveLocale';
+
+const DATE_STYLES = {
+  weekdayInitial: { weekday: 'narrow' },
+  weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
+  dayMonth: { day: 'numeric', month: 'short' },
+  monthYear: { month: 'long', year: 'numeric' },
+  medium: { day: 'numeric', month: 'short', year: 'numeric' },
+  long: { day: 'numeric', month: 'long', year: 'numeric' },
+  full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+  time: { hour: 'numeric', minute: '2-digit' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+type DateStyle = keyof typeof DATE_STYLES;
+
+export type Localization = Locale & {
+  /** `count` selects the plural form. Numbers in `values` are formatted for the locale. */
+  t(key: TranslationKey, values?: Record<string, string | number>): string;
+  formatNumber(value: number): string;
+  formatDate(date: Date, style: DateStyle): string;
+};
+
+export function createLocalization(locale: Locale): Localization {
+  const numberFormat = new Intl.NumberFormat(locale.languageTag);
+  const formatNumber = (value: number): string => numberFormat.format(value);
+
+  const i18n = new I18n({ en, ja }, { locale: locale.language });
+  // A single pass, so that a placeholder inside a value that the user typed is not expanded.
+  i18n.interpolate = (_i18n, message, values) =>
+    message.replace(/%\{(\w+)\}/g, (_placeholder, name: string) => {
+      const value: string | number = values[name];
+      return typeof value === 'number' ? formatNumber(value) : value;
+    });
+
+  // Constructing a format costs milliseconds on Android. A format keeps the time zone of its
+  // construction, so the current UTC offset is part of the key.
+  const dateFormats = new Map<string, Intl.DateTimeFormat>();
+  function formatDate(date: Date, style: DateStyle): string {
+    const cacheKey = `${style} ${date.getTimezoneOffset()}`;
+    const format =
+      dateFormats.get(cacheKey) ??
+      new Intl.DateTimeFormat(locale.languageTag, {
+        ...DATE_STYLES[style],
+        hour12: locale.uses24HourClock === null ? undefined : !locale.uses24HourClock,
+      });
+    dateFormats.set(cacheKey, format);
+    return format.format(date);
+  }
+
+  return { ...locale, t: (key, values) => i18n.t(key, values), formatNumber, formatDate };
+}
