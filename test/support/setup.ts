@@ -6,3 +6,9 @@ jest.mock(
 );
 
 setUpTests();
+
+jest.mock('expo-localization', () => {
+  const locales = [{ languageTag: 'en-GB' }];
+  const calendars = [{ firstWeekday: 2, uses24hourClock: true }];
+  return { useLocales: jest.fn(() => locales), useCalendars: jest.fn(() => calendars) };
+});

@@ -1,0 +1,71 @@
+
+import { getLocalDate } from '@/lib/history/localDate';
+import { systemClock } from '@/services/device/clock';
+import { createSoundPlayer } from '@/services/device/soundPlayer';
+import { createSpeechSynthesizer } from '@/services/device/speechSynthesizer';
+import type { Services } from '@/services/types';
+import { randomUUID } from 'expo-crypto';
+
+import { createScenarioCamera } from './createScenarioCamera';
+import { createScenarioRecords, createScenarioStorage } from './createScenarioStorage';
+import { createScenarioWatch } from './createScenarioWatch';
+import { createFakeAppLifecycle } from './fakes/appLifecycle';
+import { clipRecorder, clipStorage } from './fakes/clips';
+import { fileExchange } from './fakes/fileExchange';
+import { createFakeNetwork } from './fakes/network';
+import type { Scenario } from './scenario';
+
+const CALL_DURATION_MS = 1000;
+
+type DevEnvironment = {
+  scenario: Scenario;
+  services: Services;
+  /** Events that hardware would cause, by their label in the scenario picker. */
+  actions: Record<string, () => void>;
+};
+
+const soundPlayer = createSoundPlayer();
+const speechSynthesizer = createSpeechSynthesizer();
+
+export function createDevEnvironment(scenario: Scenario): DevEnvironment {
+  const records = createScenarioRecords(scenario, getLocalDate(systemClock.getCurrentDate()));
+  const { storage, clearFaults } = createScenarioStorage(scenario, records);
+  const { camera, poseSource } = createScenarioCamera(scenario);
+  const { watchBridge, watchActions } = createScenarioWatch(scenario);
+  const appLifecycle = createFakeAppLifecycle();
+
+  return {
+    scenario,
+    services: {
+      appLifecycle,
+      camera,
+      clipRecorder,
+      clipStorage,
+      clock: systemClock,
+      diagnosticsSink: { send: async () => [] },
+      fileExchange,
+      haptics: { play: () => {} },
+      idGenerator: { createUuid: randomUUID },
+      network: createFakeNetwork(),
+      poseSource,
+      soundPlayer,
+      speechSynthesizer,
+      storage,
+      wakeLock: { acquire: () => () => {} },
+      watchBridge,
+    },
+    actions: {
+      'Incoming call': () => {
+        appLifecycle.setForeground(false);
+        setTimeout(() => appLifecycle.setForeground(true), CALL_DURATION_MS);
+      },
+      'Revoke camera permission': () => {
+        appLifecycle.setForeground(false);
+        camera.setPermission('denied');
+        appLifecycle.setForeground(true);
+      },
+      'Repair storage': clearFaults,
+      ...watchActions,
+    },
+  };
+}

@@ -1,0 +1,37 @@
+
+import { getLocalDate } from '@/lib/history/localDate';
+import type { WatchBridge } from '@/services/watchBridge';
+import { randomUUID } from 'expo-crypto';
+
+import { createFakeWatchBridge } from './fakes/watchBridge';
+import type { Scenario } from './scenario';
+
+const STANDALONE_RUN = { count: 120, activeDurationMs: 95_000 };
+
+export function createScenarioWatch(scenario: Scenario): {
+  watchBridge: WatchBridge;
+  watchActions: Record<string, () => void>;
+} {
+  const watchBridge = createFakeWatchBridge({ isLinked: scenario.watch === 'linked' });
+
+  function finishStandaloneRun(): void {
+    const startedAt = new Date(Date.now() - STANDALONE_RUN.activeDurationMs);
+    watchBridge.setLinked(true);
+    watchBridge.finishSession({
+      ...STANDALONE_RUN,
+      sessionId: randomUUID(),
+      startedAt: startedAt.toISOString(),
+      endedAt: new Date().toISOString(),
+      localDate: getLocalDate(startedAt),
+    });
+  }
+
+  return {
+    watchBridge,
+    watchActions: {
+      'Watch: finish a run': finishStandaloneRun,
+      'Watch: pause': () => watchBridge.emitCommand('pause'),
+      'Watch: end': () => watchBridge.emitCommand('end'),
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import { parse } from 'expo-linking';
+
+/** Each setting's values; the first is the default. A URL sets them as in `?camera=denied`. */
+export const SCENARIO_OPTIONS = {
+  history: ['stored', 'firstLaunch', 'empty', 'months', 'tenYears', 'fiveDigits'],
+  recording: ['steady'],
+  camera: ['working', 'undetermined', 'denied', 'missing', 'failing'],
+  model: ['working', 'slow', 'failing'],
+  storage: ['working', 'slow', 'unreadable', 'corrupt', 'unwritable'],
+  watch: ['absent', 'linked'],
+  picker: ['shown', 'hidden'],
+} as const;
+
+export type ScenarioKey = keyof typeof SCENARIO_OPTIONS;
+export type Scenario = { [Key in ScenarioKey]: (typeof SCENARIO_OPTIONS)[Key][number] };
+
+export const SCENARIO_KEYS = Object.keys(SCENARIO_OPTIONS) as ScenarioKey[];
+
+export function parseScenario(url: string | null): Scenario {
+  const query = (url && parse(url).queryParams) || {};
+  const entries = SCENARIO_KEYS.map((key) => {
+    const options: readonly string[] = SCENARIO_OPTIONS[key];
+    return [key, options.find((option) => option === query[key]) ?? options[0]];
+  });
+  return Object.fromEntries(entries) as Scenario;
+}

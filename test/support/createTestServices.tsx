@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import { View } from 'react-native';
+
+import { createFakeAppLifecycle } from '@/dev/fakes/appLifecycle';
+import { createFakeCamera } from '@/dev/fakes/camera';
+import { clipRecorder, clipStorage } from '@/dev/fakes/clips';
+import { createFakeNetwork } from '@/dev/fakes/network';
+import { createFakePoseSource } from '@/dev/fakes/poseSource';
+import { createFakeStorage } from '@/dev/fakes/storage';
+import { createFakeWatchBridge } from '@/dev/fakes/watchBridge';
+
+/** Tests read the camera's state from this view's props. */
+function TestPreview(props) {
+  return <View testID="camera-preview" {...props} />;
+}
+
+/** Fakes and spies for every service. The clock follows Jest's fake timers. */
+export function createTestServices(storageRows = {}) {
+  const clock = { getCurrentDate: () => new Date(), getMonotonicMs: () => performance.now() };
+  const releaseWakeLock = jest.fn();
+  return {
+    appLifecycle: createFakeAppLifecycle(),
+    camera: createFakeCamera({ Preview: TestPreview }),
+    clipRecorder,
+    clipStorage,
+    clock,
+    diagnosticsSink: { send: jest.fn(async () => []) },
+    fileExchange: {
+      shareImage: jest.fn(async () => {}),
+      shareJsonFile: jest.fn(async () => {}),
+      pickFile: jest.fn(async () => null),
+      deleteTemporaryFiles: jest.fn(async () => {}),
+    },
+    haptics: { play: jest.fn() },
+    idGenerator: { createUuid: randomUUID },
+    network: createFakeNetwork(),
+    poseSource: createFakePoseSource(),
+    soundPlayer: { prepare: jest.fn(async () => {}), play: jest.fn() },
+    speechSynthesizer: { prepare: jest.fn(async () => {}), speak: jest.fn(), stop: jest.fn() },
+    storage: createFakeStorage(storageRows),
+    wakeLock: { acquire: jest.fn(() => releaseWakeLock), release: releaseWakeLock },
+    watchBridge: createFakeWatchBridge({ clock }),
+  };
+}
