@@ -14,7 +14,7 @@ export const PROBE_INTERVAL_MS = 1000;
 /** Wrist travel, as a fraction of the ROI side, that shows the subject is moving its arms. */
 export const MIN_WRIST_TRAVEL = 0.08;
 /** A subject less prominent than this is too small or too far aside to be trusted as the user. */
-export const MIN_TRUSTED_PROMINENCE = 0.6;
+export const MIN_TRUSTED_PROMINENCE = 0.7;
 /** Distance between ROI centres, as a fraction of the smaller side, that separates two subjects. */
 export const MIN_SUBJECT_SEPARATION = 0.12;
 /** A probe's subject replaces the tracked one when it is this many times as prominent. */

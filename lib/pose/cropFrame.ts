@@ -56,10 +56,15 @@ export function cropFrame(buffer: PixelBuffer, roi: Roi, cropBuffers: CropBuffer
   const { width, height } = getUprightSize(buffer);
   const { origin, xStep, yStep } = getPixelLayout(buffer);
   const pixelCount = Math.floor(buffer.pixels.byteLength / BYTES_PER_PIXEL);
-  const pixels = new Uint32Array(buffer.pixels, 0, pixelCount);
+  const pixels = new Int32Array(buffer.pixels, 0, pixelCount);
   // Phones are little-endian, so a pixel's first byte is its lowest.
-  const redShift = buffer.channelOrder === 'RGBA' ? 0 : 16;
-  const blueShift = 16 - redShift;
+  const redMask = buffer.channelOrder === 'RGBA' ? 0x0000ff : 0xff0000;
+  const greenMask = 0x00ff00;
+  const blueMask = buffer.channelOrder === 'RGBA' ? 0xff0000 : 0x0000ff;
+  // On Hermes, a mask and a multiplication are a fifth faster than a shift, mask and division.
+  const redScale = 1 / redMask;
+  const greenScale = 1 / greenMask;
+  const blueScale = 1 / blueMask;
 
   let firstColumn = 0;
   let columnCount = 0;
@@ -77,10 +82,9 @@ export function cropFrame(buffer: PixelBuffer, roi: Roi, cropBuffers: CropBuffer
     let tensorIndex = (row * INPUT_SIZE + firstColumn) * INPUT_CHANNEL_COUNT;
     for (let column = 0; column < columnCount; column++) {
       const pixel = pixels[rowOffset + columnOffsets[column]!]!;
-      tensor[tensorIndex] = ((pixel >> redShift) & 255) / 255;
-      tensor[tensorIndex + 1] = ((pixel >> 8) & 255) / 255;
-      tensor[tensorIndex + 2] = ((pixel >> blueShift) & 255) / 255;
-      tensorIndex += 3;
+      tensor[tensorIndex++] = (pixel & redMask) * redScale;
+      tensor[tensorIndex++] = (pixel & greenMask) * greenScale;
+      tensor[tensorIndex++] = (pixel & blueMask) * blueScale;
     }
   }
 }

@@ -45,5 +45,7 @@ export function decodeModelOutputs(
   const { frameSize, roiTracking } = tracker;
   const detection = decodeDetection(outputs, getNextRoi(roiTracking, frameSize));
   tracker.roiTracking = updateRoiTracking(roiTracking, detection, frameSize, timeMs);
-  return { timeMs, ...frameSize, pose: tracker.roiTracking.lock?.pose ?? null };
+  // A search can see a person in an empty room, so its find is reported from the next frame on.
+  const lock = roiTracking.lock && tracker.roiTracking.lock;
+  return { timeMs, ...frameSize, pose: lock?.pose ?? null };
 }
