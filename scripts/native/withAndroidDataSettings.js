@@ -13,6 +13,13 @@ const DATA_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
 /** AsyncStorage's default of 6 MB would fill up with years of history. */
 const DATABASE_SIZE_MB = 200;
 
+/** Only a development build needs the network, to reach Metro. */
+const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android"
+  xmlns:tools="http://schemas.android.com/tools">
+  <uses-permission android:name="android.permission.INTERNET" tools:node="remove" />
+</manifest>
+`;
+
 function createRulesXml() {
   const exclusions = DATA_DOMAINS.map((domain) => `    <exclude domain="${domain}" path="." />`);
   return [
@@ -27,13 +34,14 @@ function createRulesXml() {
   ].join('\n');
 }
 
-function withRulesFile(config) {
+/** Writes `content` to `filePath`, which is relative to the generated android directory. */
+function withAndroidFile(config, { filePath, content }) {
   return withDangerousMod(config, [
     'android',
     (modConfig) => {
-      const directory = path.join(modConfig.modRequest.platformProjectRoot, 'app/src/main/res/xml');
-      mkdirSync(directory, { recursive: true });
-      writeFileSync(path.join(directory, `${RULES_RESOURCE_NAME}.xml`), createRulesXml());
+      const absolutePath = path.join(modConfig.modRequest.platformProjectRoot, filePath);
+      mkdirSync(path.dirname(absolutePath), { recursive: true });
+      writeFileSync(absolutePath, content);
       return modConfig;
     },
   ]);
@@ -59,7 +67,18 @@ function withDatabaseSize(config) {
   });
 }
 
-/** Config plugin for the Android storage settings that the app config has no key for. */
+/** Config plugin for the Android storage and privacy settings that the app config has no key for. */
 module.exports = function withAndroidDataSettings(config) {
-  return withPlugins(config, [withRulesFile, withRulesAttribute, withDatabaseSize]);
+  return withPlugins(config, [
+    [
+      withAndroidFile,
+      { filePath: `app/src/main/res/xml/${RULES_RESOURCE_NAME}.xml`, content: createRulesXml() },
+    ],
+    [
+      withAndroidFile,
+      { filePath: 'app/src/release/AndroidManifest.xml', content: RELEASE_MANIFEST },
+    ],
+    withRulesAttribute,
+    withDatabaseSize,
+  ]);
 };
