@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { getDateOfDayIndex, getDayIndex } from '@/lib/history/localDate';
+import { TITLES } from '@/constants/titles';
 import { DAILY_GOAL_RANGE } from '@/lib/history/numberInput';
 import { MAX_PACE_BUCKET_COUNT } from '@/lib/history/paceBuckets';
 import { sessionSchema, titleIdSchema } from '@/lib/history/schemas';
@@ -9,7 +9,9 @@ const FORMAT_NAME = 'senbon-backup';
 const FORMAT_VERSION = 1;
 /** Above a day of punches at the fastest countable rate. */
 const MAX_SESSION_PUNCH_COUNT = 1_000_000;
-const MAX_ID_LENGTH = 64;
+// These two limits keep the stored rows small enough for Android to read.
+const MAX_TEXT_LENGTH = 64;
+const MAX_GOAL_LOG_LENGTH = 20_000;
 
 export const MAX_BACKUP_SIZE_BYTES = 50_000_000;
 
@@ -30,21 +32,26 @@ export type BackupRefusal = {
   fieldPath?: string;
 };
 
-function isCalendarDate(text: string): boolean {
-  const dayIndex = getDayIndex(text);
-  return dayIndex >= 0 && getDateOfDayIndex(dayIndex) === text;
+// Day indices start in 1970.
+const localDateSchema = z.iso.date().refine((date) => date >= '1970');
+const instantSchema = z.iso.datetime({ offset: true }).max(MAX_TEXT_LENGTH);
+
+function isPunchCount(count: number): boolean {
+  return Number.isInteger(count) && count >= 0 && count <= MAX_SESSION_PUNCH_COUNT;
 }
 
-const localDateSchema = z.string().refine(isCalendarDate);
-const instantSchema = z.iso.datetime({ offset: true });
-const punchCountSchema = z.int().min(0).max(MAX_SESSION_PUNCH_COUNT);
+function arePaceBucketsValid(bucketCounts: number[]): boolean {
+  return bucketCounts.length <= MAX_PACE_BUCKET_COUNT && bucketCounts.every(isPunchCount);
+}
+
+const punchCountSchema = z.number().refine(isPunchCount);
 
 const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int().min(1) });
 
 const backupSchema = z.object({
   sessions: z.array(
     sessionSchema.omit({ clipId: true }).extend({
-      id: z.string().min(1).max(MAX_ID_LENGTH),
+      id: z.string().min(1).max(MAX_TEXT_LENGTH),
       startedAt: instantSchema,
       endedAt: instantSchema,
       count: punchCountSchema,
@@ -52,16 +59,20 @@ const backupSchema = z.object({
       correctedCount: punchCountSchema,
       localDate: localDateSchema,
       activeDurationMs: z.number().min(0),
-      paceBucketCounts: z.array(punchCountSchema).max(MAX_PACE_BUCKET_COUNT),
+      paceBucketCounts: sessionSchema.shape.paceBucketCounts.refine(arePaceBucketsValid),
     }),
   ),
-  goalLog: z.array(
-    z.object({
-      localDate: localDateSchema,
-      goal: z.int().min(DAILY_GOAL_RANGE.min).max(DAILY_GOAL_RANGE.max),
-    }),
-  ),
-  earnedTitles: z.array(z.object({ titleId: titleIdSchema, earnedAt: instantSchema })),
+  goalLog: z
+    .array(
+      z.object({
+        localDate: localDateSchema,
+        goal: z.int().min(DAILY_GOAL_RANGE.min).max(DAILY_GOAL_RANGE.max),
+      }),
+    )
+    .max(MAX_GOAL_LOG_LENGTH),
+  earnedTitles: z
+    .array(z.object({ titleId: titleIdSchema, earnedAt: instantSchema }))
+    .max(TITLES.length),
   shareTitleId: titleIdSchema.nullable(),
 });
 

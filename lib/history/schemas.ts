@@ -8,6 +8,11 @@ import { TITLES } from '@/constants/titles';
 export const titleIdSchema = z.enum(TITLES.map(({ id }) => id));
 const cameraFacingSchema = z.enum(['front', 'rear']);
 
+/** Several times faster than `z.array(z.number())`, and buckets are most of the stored values. */
+function isNumberArray(value: unknown): boolean {
+  return Array.isArray(value) && value.every(Number.isFinite);
+}
+
 export const sessionSchema = z.object({
   id: z.string(),
   startedAt: z.string(),
@@ -21,7 +26,7 @@ export const sessionSchema = z.object({
   clipId: z.string().nullable(),
   localDate: z.string(),
   activeDurationMs: z.number(),
-  paceBucketCounts: z.array(z.number()),
+  paceBucketCounts: z.custom<number[]>(isNumberArray),
 });
 
 export const clipSchema = z.object({

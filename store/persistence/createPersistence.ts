@@ -3,14 +3,14 @@ import { persistReducer, persistStore, type PersistConfig } from 'redux-persist'
 
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
+import { getRows } from './rows';
+import { createRowWriter, type RowWriter } from './rowWriter';
 import {
   PERSISTED_SLICE_NAMES,
   rootReducer,
   type PersistedState,
   type RootState,
 } from '../slices/rootReducer';
-import { getRows } from './rows';
-import { createRowWriter, type RowWriter } from './rowWriter';
 
 export type Persistence = {
   /** Rehydrates the store with validated `state` and enables writing. Call it once. */

@@ -108,6 +108,8 @@ describe('picking a file', () => {
     ['JSON null', 'null', 'foreign'],
     ['a newer version', replaceFields({ version: 2, sessions: {} }), 'newerVersion'],
     ['a negative count', replaceSessionFields({ correctedCount: -1 }), 'invalid'],
+    ['missing pace buckets', replaceSessionFields({ paceBucketCounts: undefined }), 'invalid'],
+    ['null pace buckets', replaceSessionFields({ paceBucketCounts: null }), 'invalid'],
     ['30 February', replaceSessionFields({ localDate: '2026-02-30' }), 'invalid'],
     ['an ambiguous date', replaceSessionFields({ localDate: '01/02/2026' }), 'invalid'],
   ])('refuses %s with its cause and changes nothing', async (_description, text, expectedCause) => {

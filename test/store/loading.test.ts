@@ -12,7 +12,6 @@ import {
   setAsideRejectedRows,
 } from '@/store/storedData';
 
-import versionOneRows from '../fixtures/storageVersion1.json';
 import {
   createSessionOn,
   createTestStore,
@@ -22,6 +21,7 @@ import {
   TODAY,
   waitForIdle,
 } from './createTestStore';
+import versionOneRows from '../fixtures/storageVersion1.json';
 
 const FEBRUARY_KEY = 'senbon:month:2026-02';
 const februarySession = createSessionOn('2026-02-10', 40);
