@@ -1,3 +1,50 @@
 import type { onboarding as english } from '../en/onboarding';
 
-export const onboarding: typeof english = {};
+export const onboarding: typeof english = {
+  next: '次へ',
+  stepLabel: 'ステップ%{stepNumber}（全%{stepCount}）',
+  guideTitle: '置き方ガイド',
+  placement: {
+    title: 'スマホを置く',
+    message:
+      '正面2〜3m、腰より少し低い位置に、やや上向きで置きます。両肩と両手首が映るようにしてください。',
+    distance: '2〜3m',
+    waist: '腰の高さ',
+    tilt: 'やや上向き',
+  },
+  zeroPose: {
+    title: 'ゼロの構えから',
+    message: '左拳を前に出し、右拳を腰に引いて1秒止めます。次の右の突きが1本目です。',
+    leftFist: '左拳',
+    leftPosition: '前に出す',
+    rightFist: '右拳',
+    rightPosition: '腰に引く',
+  },
+  privacy: {
+    title: '記録はこの端末に',
+    message:
+      'クリップや記録が自動で送信されることはありません。Senbonは本数を数えて記録するアプリで、技術・威力・段位は判定しません。',
+  },
+  goal: {
+    title: '1日の目標を決める',
+    message: 'あとから設定で変更できます。',
+  },
+  camera: {
+    title: 'カメラで数えます',
+    message:
+      'このあと、カメラの使用許可を確認します。カメラが動くのは稽古中だけで、音声は録音しません。',
+    continue: '続ける',
+  },
+  goalPicker: {
+    label: '1日の目標',
+    unit: '1日あたりの本数',
+    decrease: '目標を減らす',
+    increase: '目標を増やす',
+    presets: '目標の候補',
+    errors: {
+      empty: '%{min}〜%{max}の数を入力してください。',
+      notWholeNumber: '150のように整数で入力してください。',
+      outOfRange: '%{min}〜%{max}本の範囲で選んでください。',
+    },
+  },
+};

@@ -1,3 +1,55 @@
 import type { titles as english } from '../en/titles';
 
-export const titles: typeof english = {};
+export const titles: typeof english = {
+  names: {
+    dewdrop: '露',
+    stream: '小川',
+    rapids: '早瀬',
+    waterfall: '滝',
+    river: '大河',
+    ocean: '大海',
+    crescent: '三日月',
+    halfMoon: '半月',
+    fullMoon: '満月',
+    newMoon: '新月',
+    hundredDayBloom: '百日紅',
+    fourSeasons: '四季',
+  },
+  descriptions: {
+    dewdrop: '大海も、ひとしずくから。',
+    stream: 'しずくが集まり、流れ出す。',
+    rapids: '流れは、勢いを増していく。',
+    waterfall: '落ちる水は、石をも穿つ。',
+    river: '幾すじもの流れが、ひとつに。',
+    ocean: 'すべての水が、たどり着く場所。',
+    crescent: '三日目の夜に浮かぶ月。',
+    halfMoon: '七夜を重ねて、月は半ば。',
+    fullMoon: '二週間で、月は満ちる。',
+    newMoon: 'ひと巡りして、また始まる。',
+    hundredDayBloom: '百日咲き続ける、さるすべり。',
+    fourSeasons: '桜、日差し、紅葉、そして雪。',
+  },
+  requirement: {
+    total: '累計%{count}本',
+    streak: '%{count}日連続',
+  },
+  progress: {
+    total: '%{threshold}本中%{value}本',
+    streak: '%{threshold}日連続のうち%{value}日',
+  },
+  remaining: {
+    total: { one: 'あと%{count}本', other: 'あと%{count}本' },
+    streak: { one: 'あと%{count}日', other: 'あと%{count}日' },
+  },
+  collections: { label: '称号の種類', total: '累計', streak: '連続' },
+  earnedCount: '%{titleCount}個中%{earnedCount}個を獲得',
+  newTitle: '新しい称号',
+  newTitleLabel: '新しい称号：%{name}、%{requirement}',
+  earnedOn: '%{date}に獲得',
+  earnedLabel: '%{name}、%{requirement}、%{date}に獲得',
+  sharedLabel: '%{name}、%{requirement}、%{date}に獲得、シェアカードに表示中',
+  lockedLabel: '%{name}、未獲得、%{progress}',
+  setShareTitle: 'シェアカードに使う',
+  clearShareTitle: 'カードから外す',
+  isShareTitle: 'シェアカードに表示中',
+};
