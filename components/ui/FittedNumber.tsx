@@ -36,6 +36,7 @@ export function FittedNumber({
       variant="display"
       color={color}
       align="center"
+      allowFontScaling={false}
       aria-label={accessibilityLabel}
       style={{
         fontSize,

@@ -10,6 +10,8 @@ const DATE_STYLES = {
   weekdayInitial: { weekday: 'narrow' },
   weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
   dayMonth: { day: 'numeric', month: 'short' },
+  month: { month: 'short' },
+  year: { year: 'numeric' },
   monthYear: { month: 'long', year: 'numeric' },
   medium: { day: 'numeric', month: 'short', year: 'numeric' },
   long: { day: 'numeric', month: 'long', year: 'numeric' },
