@@ -22,6 +22,11 @@ const FIXED_COLORS = {
   signalGreen: '#30D158',
   signalAmber: '#FF9F0A',
   signalRed: '#FF453A',
+  /** The figure in the illustrations. */
+  skin: '#EDBE98',
+  skinShade: '#CF9870',
+  giShade: '#DDDFEB',
+  giSeam: '#A9ADC6',
 };
 
 const LIGHT_COLORS = {
