@@ -1,4 +1,3 @@
-
 import { getLocalDate } from '@/lib/history/localDate';
 import { systemClock } from '@/services/device/clock';
 import { createSoundPlayer } from '@/services/device/soundPlayer';
@@ -7,10 +6,10 @@ import type { Services } from '@/services/types';
 import { randomUUID } from 'expo-crypto';
 
 import { createScenarioCamera } from './createScenarioCamera';
+import { createScenarioClips } from './createScenarioClips';
 import { createScenarioRecords, createScenarioStorage } from './createScenarioStorage';
 import { createScenarioWatch } from './createScenarioWatch';
 import { createFakeAppLifecycle } from './fakes/appLifecycle';
-import { clipRecorder, clipStorage } from './fakes/clips';
 import { fileExchange } from './fakes/fileExchange';
 import { createFakeNetwork } from './fakes/network';
 import type { Scenario } from './scenario';
@@ -28,7 +27,10 @@ const soundPlayer = createSoundPlayer();
 const speechSynthesizer = createSpeechSynthesizer();
 
 export function createDevEnvironment(scenario: Scenario): DevEnvironment {
-  const records = createScenarioRecords(scenario, getLocalDate(systemClock.getCurrentDate()));
+  const { records, clipRecorder, clipStorage } = createScenarioClips(
+    scenario,
+    createScenarioRecords(scenario, getLocalDate(systemClock.getCurrentDate())),
+  );
   const { storage, clearFaults } = createScenarioStorage(scenario, records);
   const { camera, poseSource } = createScenarioCamera(scenario);
   const { watchBridge, watchActions } = createScenarioWatch(scenario);

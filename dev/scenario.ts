@@ -7,6 +7,7 @@ export const SCENARIO_OPTIONS = {
   camera: ['working', 'undetermined', 'denied', 'missing', 'failing'],
   model: ['working', 'slow', 'failing'],
   storage: ['working', 'slow', 'unreadable', 'corrupt', 'unwritable'],
+  clips: ['working', 'lowStorage', 'failingRecorder', 'missingFile', 'damagedFile'],
   watch: ['absent', 'linked'],
   picker: ['shown', 'hidden'],
 } as const;

@@ -1,1 +1,60 @@
-export const clips = {};
+export const clips = {
+  title: 'Clips',
+  overline: 'Your first four punches',
+  count: { one: '%{count} clip', other: '%{count} clips' },
+  megabytes: '%{size} MB',
+  gigabytes: '%{size} GB',
+  seconds: '%{seconds} s',
+  defaultName: {
+    morning: 'Morning practice',
+    afternoon: 'Afternoon practice',
+    evening: 'Evening practice',
+  },
+  playClip: 'Play clip: %{clip}',
+  fileMissing: 'Video missing',
+  lowStorage: 'No clip this time: your phone has less than 200 MB free.',
+  empty: {
+    title: 'No clips yet',
+    message:
+      'Senbon films the first four punches of each session by itself. Clips have no sound and stay on this phone.',
+    action: 'Start a session',
+  },
+  single: {
+    title: 'One more to compare',
+    message: 'After your next session you can watch two clips side by side.',
+  },
+  selection: {
+    select: 'Select for comparison: %{clip}',
+    hint: 'Pick any two to compare them.',
+    pickSecond: 'Pick one more',
+    clear: 'Clear selection',
+  },
+  options: { open: 'Options: %{clip}', rename: 'Rename', delete: 'Delete clip' },
+  rename: {
+    title: 'Rename clip',
+    field: 'Name',
+    tooLong: 'Use at most %{limit} characters.',
+  },
+  deletion: {
+    title: 'Delete this clip?',
+    message: 'The video is removed from this phone for good. The session and its count stay.',
+  },
+  playback: {
+    play: 'Play',
+    pause: 'Pause',
+    restart: 'Back to the start',
+    halfSpeed: 'Half speed',
+    position: 'Position',
+    missingTitle: 'This video is missing',
+    missingMessage: 'Its file is no longer on this phone. The session and its count are unchanged.',
+    failedTitle: 'This video cannot be played',
+    failedMessage: 'Its file may be damaged. If it fails again, you can delete it in Clips.',
+  },
+  compare: {
+    title: 'Compare',
+    aligned: 'Lined up on the first punch',
+    unaligned: 'Lined up on the start of each clip',
+    earlier: { left: 'Left clip earlier', right: 'Right clip earlier' },
+    later: { left: 'Left clip later', right: 'Right clip later' },
+  },
+};

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { createFakeAppLifecycle } from '@/dev/fakes/appLifecycle';
 import { createFakeCamera } from '@/dev/fakes/camera';
-import { clipRecorder, clipStorage } from '@/dev/fakes/clips';
+import { createFakeClipRecorder } from '@/dev/fakes/clipRecorder';
+import { createFakeClipStorage } from '@/dev/fakes/clipStorage';
 import { createFakeNetwork } from '@/dev/fakes/network';
 import { createFakePoseSource } from '@/dev/fakes/poseSource';
 import { createFakeStorage } from '@/dev/fakes/storage';
@@ -18,10 +19,11 @@ function TestPreview(props) {
 export function createTestServices(storageRows = {}) {
   const clock = { getCurrentDate: () => new Date(), getMonotonicMs: () => performance.now() };
   const releaseWakeLock = jest.fn();
+  const clipStorage = createFakeClipStorage();
   return {
     appLifecycle: createFakeAppLifecycle(),
     camera: createFakeCamera({ Preview: TestPreview }),
-    clipRecorder,
+    clipRecorder: createFakeClipRecorder({ clock, clipStorage }),
     clipStorage,
     clock,
     diagnosticsSink: { send: jest.fn(async () => []) },

@@ -34,6 +34,9 @@ export async function renderApp({
 }: Options = {}) {
   jest.useFakeTimers({ now: new Date(now) });
   const services = createTestServices(storageRows);
+  for (const { fileUri } of records?.clips ?? []) {
+    services.clipStorage.files.set(fileUri, { byteCount: 2_500_000 });
+  }
   configureServices?.(services);
   render(<App services={services} />);
   await advanceTime();

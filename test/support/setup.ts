@@ -5,6 +5,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('expo-video', () => jest.requireActual('./expoVideo'));
+
 setUpTests();
 
 jest.mock('expo-localization', () => {
