@@ -60,6 +60,10 @@ const LIGHT_COLORS = {
   warning: '#B25000',
   error: '#D70015',
   onError: '#FFFFFF',
+  blue: '#1D5FC2',
+  violet: '#7141C9',
+  switchOn: '#3E4260',
+  switchOff: '#C7C7CC',
   tabBar: '#2E3250',
 };
 
@@ -94,8 +98,12 @@ const DARK_COLORS: ThemeColors = {
   lockedEmblemMotif: '#7C7F96',
   success: '#30D158',
   warning: '#FF9F0A',
-  error: '#FF453A',
+  error: '#FF6961',
   onError: '#0A0A0A',
+  blue: '#6FB0FF',
+  violet: '#BDA1FF',
+  switchOn: '#9296B8',
+  switchOff: '#48484A',
   tabBar: '#2E3250',
 };
 
