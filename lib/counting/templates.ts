@@ -1,0 +1,39 @@
+import type { Side } from '@/lib/pose/types';
+
+import { interpolateArms, subtractArm, type Arms } from './armFeatures';
+import { ADAPTATION_RATE, FULL_EXTENSION, MIN_TEMPLATE_SEPARATION } from './constants';
+
+/** How this user's arms look with each fist out. */
+export type Templates = Record<Side, Arms>;
+
+export function createTemplates(zeroPose: Arms): Templates {
+  return { L: zeroPose, R: { L: zeroPose.R, R: zeroPose.L } };
+}
+
+/** The difference between the arms cancels what they share, such as sway and camera tilt. */
+function subtractDifferences(first: Arms, second: Arms): number[] {
+  const secondDifference = subtractArm(second.R, second.L);
+  return subtractArm(first.R, first.L).map((value, index) => value - secondDifference[index]!);
+}
+
+function getDotProduct(first: number[], second: number[]): number {
+  return first.reduce((sum, value, index) => sum + value * second[index]!, 0);
+}
+
+/**
+ * Estimates each wrist's forward extension in shoulder widths, from where `arms` projects on the
+ * line between the two templates.
+ */
+export function estimateExtensions(templates: Templates, arms: Arms): Record<Side, number> {
+  const axis = subtractDifferences(templates.R, templates.L);
+  const progress =
+    getDotProduct(subtractDifferences(arms, templates.L), axis) / getDotProduct(axis, axis);
+  return { L: FULL_EXTENSION * (1 - progress), R: FULL_EXTENSION * progress };
+}
+
+/** Moves one template towards the peak of a punch, which follows fatigue and drift. */
+export function adaptTemplate(templates: Templates, side: Side, peak: Arms): Templates {
+  const adapted = { ...templates, [side]: interpolateArms(templates[side], peak, ADAPTATION_RATE) };
+  const separation = Math.hypot(...subtractDifferences(adapted.R, adapted.L));
+  return separation >= MIN_TEMPLATE_SEPARATION ? adapted : templates;
+}
