@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfWeek } from 'date-fns/startOfWeek';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { Session } from '@/lib/history/types';
 import { deleteSession, editSessionCount } from '@/store/sessions';
