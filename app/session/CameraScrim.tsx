@@ -1,0 +1,17 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useColors } from '@/hooks/useColors';
+
+/** Darkens the top and bottom of the preview, so that white text is legible in a white room. */
+export function CameraScrim(): ReactElement {
+  const { heavyScrim, scrim, transparentBlack } = useColors();
+  return (
+    <LinearGradient
+      colors={[heavyScrim, scrim, transparentBlack, transparentBlack, scrim, heavyScrim]}
+      locations={[0, 0.27, 0.42, 0.68, 0.82, 1]}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ConfettiCannon from 'react-native-confetti-cannon';
+import Animated, { FadeIn, useReducedMotion, ZoomIn } from 'react-native-reanimated';
+
+import { IconBadge } from '@/components/ui/IconBadge';
+import { Text } from '@/components/ui/Text';
+import { DURATION_MS, SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import { useColors } from '@/hooks/useColors';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLocalization } from '@/hooks/useLocalization';
+import { useServices } from '@/services/ServicesContext';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { markGoalCelebrated, selectLastCelebrationDate } from '@/store/settings';
+
+import type { CounterRunner } from '../counterRunner';
+import { useCounterEvents } from '../useCounter';
+import { useSound } from '../useSound';
+
+import { useSessionDay } from './useSessionDay';
+
+const CELEBRATION_DURATION_MS = 2400;
+/** Each piece is a view that mounts on the thread that also counts. */
+const CONFETTI_COUNT = 50;
+
+/** True for a moment after the punch that reaches the goal, at most once a day. */
+function useIsCelebrating(counter: CounterRunner): boolean {
+  const { haptics } = useServices();
+  const dispatch = useAppDispatch();
+  const playSound = useSound();
+  const day = useSessionDay();
+  const lastCelebrationDate = useAppSelector(selectLastCelebrationDate);
+  const [isCelebrating, setIsCelebrating] = useState(false);
+
+  useCounterEvents(counter, (event) => {
+    if (event.type !== 'punch' || day.total + event.total !== day.goal) return;
+    if (lastCelebrationDate === day.localDate) return;
+    dispatch(markGoalCelebrated(day.localDate));
+    playSound('celebration');
+    haptics.play('success');
+    setIsCelebrating(true);
+  });
+
+  useEffect(() => {
+    if (!isCelebrating) return;
+    const timer = setTimeout(() => setIsCelebrating(false), CELEBRATION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isCelebrating]);
+
+  return isCelebrating;
+}
+
+/** Covers the camera and leaves the count and the controls, which are drawn after it, in view. */
+export function GoalCelebration({ counter }: { counter: CounterRunner }): ReactElement | null {
+  const colors = useColors();
+  const { t } = useLocalization();
+  const { goal } = useSessionDay();
+  const [size, handleLayout] = useLayoutSize();
+  const isMotionReduced = useReducedMotion();
+  const isCelebrating = useIsCelebrating(counter);
+  if (!isCelebrating) return null;
+
+  return (
+    <Animated.View
+      entering={FadeIn.duration(DURATION_MS.fast)}
+      onLayout={handleLayout}
+      style={[styles.overlay, { backgroundColor: colors.indigoDark }]}
+    >
+      {!isMotionReduced && (
+        <View style={StyleSheet.absoluteFill}>
+          <ConfettiCannon
+            count={CONFETTI_COUNT}
+            origin={{ x: size.width / 2, y: size.height / 3 }}
+            colors={[colors.gold, colors.cream, colors.white]}
+            fallSpeed={CELEBRATION_DURATION_MS}
+            fadeOut
+          />
+        </View>
+      )}
+      <Animated.View entering={ZoomIn.springify()} role="alert" style={styles.message}>
+        <IconBadge icon="check" size={size.height / 7} fill="gold" color="indigoDark" />
+        <Text variant="instruction" color="gold" align="center">
+          {t('session.celebration.title')}
+        </Text>
+        <Text variant="heading" weight="600" color="cream" align="center">
+          {t('session.celebration.detail', { goal })}
+        </Text>
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { ...StyleSheet.absoluteFill, justifyContent: 'center', pointerEvents: 'none' },
+  message: { gap: SPACING.sm, paddingTop: 80, paddingHorizontal: SCREEN_GUTTER },
+});
