@@ -1,3 +1,30 @@
 import type { summary as english } from '../en/summary';
 
-export const summary: typeof english = {};
+export const summary: typeof english = {
+  title: '稽古終了',
+  goalMet: '1日の目標を達成',
+  goalProgress: '1日の目標 %{total} / %{goal}本',
+  duration: '時間',
+  punchesPerMinute: '本 / 分',
+  fromWatch: 'ウォッチ補完',
+  pace: {
+    title: 'ペース',
+    description: '区間ごとの本数：%{counts}',
+    tooShort: '時間が短いため、ペースは表示できません',
+    notRecorded: 'この稽古にはペースの記録がありません',
+  },
+  shareCard: 'シェアカード',
+  discard: {
+    action: '記録を破棄',
+    title: '記録を破棄しますか？',
+    message: {
+      one: '今回の%{count}本は保存されません。この操作は取り消せません。',
+      other: '今回の%{count}本は保存されません。この操作は取り消せません。',
+    },
+    messageWithClip: {
+      one: '今回の%{count}本とクリップは保存されません。この操作は取り消せません。',
+      other: '今回の%{count}本とクリップは保存されません。この操作は取り消せません。',
+    },
+    confirm: '破棄する',
+  },
+};
