@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { BackupScreen } from '@/app/backup/BackupScreen';
 import { ClipPlayerScreen } from '@/app/clipPlayer/ClipPlayerScreen';
 import { CompareScreen } from '@/app/compare/CompareScreen';
+import { LicenseScreen } from '@/app/notices/LicenseScreen';
 import { NoticesScreen } from '@/app/notices/NoticesScreen';
 import { OnboardingScreen } from '@/app/onboarding/OnboardingScreen';
 import { PlacementGuideScreen } from '@/app/onboarding/PlacementGuideScreen';
@@ -58,6 +59,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Backup" component={BackupScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
             <Stack.Screen name="Notices" component={NoticesScreen} />
+            <Stack.Screen name="License" component={LicenseScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

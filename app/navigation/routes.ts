@@ -24,6 +24,8 @@ export type RootStackParamList = {
   Backup: undefined;
   Privacy: undefined;
   Notices: undefined;
+  /** An entry of app/notices/notices.json. */
+  License: { name: string; license: string; copyright: string; textIndex: number };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -1,3 +1,94 @@
 import type { storage as english } from '../en/storage';
 
-export const storage: typeof english = {};
+export const storage: typeof english = {
+  exportFailed:
+    'ファイルを書き出せませんでした。端末の空き容量を確認して、もう一度お試しください。',
+  exportRawData: '生データを書き出す',
+  rawDataExportFailed: '生データを書き出せませんでした。端末を再起動して、もう一度お試しください。',
+  backup: {
+    title: 'バックアップ',
+    introduction:
+      '記録はこの端末にしかありません。紛失や機種変更に備えて、別の場所にバックアップを保管してください。',
+    sessions: '稽古の回数',
+    punches: '累計の本数',
+    titles: '称号',
+    exportTitle: 'コピーを保存',
+    exportDescription: '稽古の記録、称号、過去の目標を1つのファイルにまとめます',
+    clipsExcluded: 'クリップは含まれません。',
+    export: 'バックアップを書き出す',
+    exported: 'ファイルを作成しました。保存や送信をしなかった場合は、もう一度書き出してください。',
+    importTitle: 'ファイルから復元',
+    importDescription: 'この端末にない記録を追加します。先に内容を確認できます。',
+    import: 'バックアップを読み込む',
+    rawDataDescription:
+      '修復用です。退避した記録も含め、保存内容をそのまま書き出します。バックアップとしては読み込めません。',
+  },
+  preview: {
+    title: '読み込みますか？',
+    nothingNewTitle: '新しい稽古はありません',
+    message: 'この端末の記録は削除されず、同じ稽古が重複することもありません。',
+    dateRange: '%{firstDate}〜%{lastDate}',
+    noSessions: '稽古の記録なし',
+    newSessions: '新しい稽古',
+    newPunches: '新しい稽古の本数',
+    presentSessions: '記録済みの稽古',
+    updatedSessions: '修正後の本数に更新',
+    confirm: '記録に追加',
+  },
+  imported: {
+    title: '読み込みました',
+    added: {
+      one: '%{count}回の稽古をカレンダーに追加しました。',
+      other: '%{count}回の稽古をカレンダーに追加しました。',
+    },
+    noneAdded: 'このバックアップの内容は、すべて記録に入っています。',
+    unsavedTitle: 'まだ保存されていません',
+    unsavedMessage:
+      '読み込んだ記録を端末に書き込めませんでした。バックアップのファイルは残したまま、空き容量を増やして「再試行」を選んでください。',
+  },
+  refusal: {
+    title: '読み込めませんでした',
+    unchanged: '記録は変更されていません。',
+    chooseAnother: '別のファイルを選ぶ',
+    field: '最初に見つかった箇所：%{fieldPath}',
+    tooLarge: 'ファイルがバックアップの上限（%{megabytes} MB）を超えています。',
+    unreadable:
+      'ファイルを開けませんでした。クラウドにある場合は、先にこの端末へダウンロードしてください。',
+    truncated:
+      'ファイルが途中で切れているか、壊れています。コピーし直すか、新しいバックアップを書き出してください。',
+    foreign:
+      'Senbonのバックアップではありません。名前が「senbon-backup」で始まるファイルを選んでください。',
+    newerVersion:
+      '新しいバージョンのSenbonで作られたバックアップです。アプリを更新してから読み込んでください。',
+    invalid:
+      'バックアップに欠けている値や不正な値があります。編集していないファイルを使ってください。',
+  },
+  recovery: {
+    unreadable: {
+      title: '記録を開けませんでした',
+      message:
+        '端末のストレージから読み出せませんでした。記録は変更していません。もう一度試しても開けないときは、端末を再起動してください。',
+    },
+    corrupt: {
+      title: '記録の一部が壊れています',
+      message:
+        '稽古の記録に読み取れない部分があります。記録は変更していません。生データを書き出すと、すべての控えを残せます。',
+    },
+    newerVersion: {
+      title: 'Senbonの更新が必要です',
+      message:
+        '記録は新しいバージョンのアプリで保存されています。記録は変更していません。Senbonを更新すると開けます。',
+    },
+    continue: '読み取れる記録だけで続ける',
+    continueQuestion: '一部の記録を除いて続けますか？',
+    continueMessage:
+      '読み取れない記録は退避され、カレンダーや累計には含まれなくなります。生データとしてこの端末に残ります。',
+    continueConfirm: '退避して続ける',
+  },
+  writeFailure: {
+    title: '保存できていません',
+    repeatedTitle: 'まだ保存できません',
+    message: 'Senbonを閉じずに、空き容量を増やしてください。',
+    retry: '再試行',
+  },
+};
