@@ -10,6 +10,7 @@ import { createScenarioClips } from './createScenarioClips';
 import { createScenarioRecords, createScenarioStorage } from './createScenarioStorage';
 import { createScenarioWatch } from './createScenarioWatch';
 import { createFakeAppLifecycle } from './fakes/appLifecycle';
+import { createSkippableClock } from './fakes/clock';
 import { fileExchange } from './fakes/fileExchange';
 import { createFakeNetwork } from './fakes/network';
 import type { Scenario } from './scenario';
@@ -32,7 +33,8 @@ export function createDevEnvironment(scenario: Scenario): DevEnvironment {
     createScenarioRecords(scenario, getLocalDate(systemClock.getCurrentDate())),
   );
   const { storage, clearFaults } = createScenarioStorage(scenario, records);
-  const { camera, poseSource } = createScenarioCamera(scenario);
+  const clock = createSkippableClock();
+  const { camera, poseSource, cameraActions } = createScenarioCamera(scenario, clock);
   const { watchBridge, watchActions } = createScenarioWatch(scenario);
   const appLifecycle = createFakeAppLifecycle();
 
@@ -43,7 +45,7 @@ export function createDevEnvironment(scenario: Scenario): DevEnvironment {
       camera,
       clipRecorder,
       clipStorage,
-      clock: systemClock,
+      clock,
       diagnosticsSink: { send: async () => [] },
       fileExchange,
       haptics: { play: () => {} },
@@ -67,6 +69,7 @@ export function createDevEnvironment(scenario: Scenario): DevEnvironment {
         appLifecycle.setForeground(true);
       },
       'Repair storage': clearFaults,
+      ...cameraActions,
       ...watchActions,
     },
   };

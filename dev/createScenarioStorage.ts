@@ -1,4 +1,3 @@
-
 import type { LocalDate } from '@/lib/history/types';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -29,7 +28,7 @@ export function createScenarioRecords(
       const sample = createSampleHistory({ today, dayCount: 400, clipCount: 3 });
       return {
         ...sample,
-        settings: { ...sample.settings, dailyGoal: 5000 },
+        settings: { ...sample.settings, dailyGoal: 5000, soundOn: false, voiceOn: false },
         goalLog: [...sample.goalLog, { localDate: today, goal: 5000 }],
         sessions: [
           ...sample.sessions,

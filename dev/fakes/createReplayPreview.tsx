@@ -1,16 +1,14 @@
 import type { PoseFrame } from '@/lib/pose/types';
 import type { Camera, CameraPreviewProps } from '@/services/camera';
-import type { Clock } from '@/services/system';
-import { useVideoPlayer, type VideoSource, VideoView } from 'expo-video';
+
+import type { Recording } from '../recordings/recordings';
+import { useVideoPlayer, VideoView } from 'expo-video';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-
 
 const POLL_INTERVAL_MS = 16;
 const HELD_FRAME_INTERVAL_MS = 33;
 const MAX_VIDEO_DRIFT_MS = 120;
-
-type Recording = { video: VideoSource; frames: PoseFrame[] };
 
 /** Past the end of a recording, its last frame repeats, as its last picture stays on screen. */
 function getFrame(frames: PoseFrame[], frameIndex: number): PoseFrame {
@@ -24,8 +22,7 @@ function getFrame(frames: PoseFrame[], frameIndex: number): PoseFrame {
 /** A camera preview that plays a recording's video and emits its landmarks in real time. */
 export function createReplayPreview(
   { video, frames }: Recording,
-  emitFrame: (frame: PoseFrame) => void,
-  clock: Clock,
+  emitFrame: (frame: PoseFrame, ageMs: number) => void,
 ): Camera['Preview'] {
   return function ReplayPreview({ facing, isActive }: CameraPreviewProps): ReactElement {
     const player = useVideoPlayer(video, (newPlayer) => {
@@ -35,13 +32,13 @@ export function createReplayPreview(
 
     useEffect(() => {
       if (!isActive) return;
-      const originMs = clock.getMonotonicMs() - getFrame(frames, nextFrameIndex.current).timeMs;
+      const originMs = performance.now() - getFrame(frames, nextFrameIndex.current).timeMs;
 
       function followRecording(): void {
-        const positionMs = clock.getMonotonicMs() - originMs;
+        const positionMs = performance.now() - originMs;
         let frame = getFrame(frames, nextFrameIndex.current);
         while (frame.timeMs <= positionMs) {
-          emitFrame({ ...frame, timeMs: originMs + frame.timeMs });
+          emitFrame(frame, positionMs - frame.timeMs);
           frame = getFrame(frames, ++nextFrameIndex.current);
         }
         if (player.status !== 'readyToPlay' || nextFrameIndex.current >= frames.length) return;

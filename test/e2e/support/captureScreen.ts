@@ -19,9 +19,17 @@ export async function emulatePhone(page: Page, devtools: CDPSession, phone: keyo
 }
 
 /** Saves the screen on both phones in both themes, and on the large phone with 200% text. */
-export async function captureScreen(page: Page, devtools: CDPSession, name: string) {
-  const saveCapture = (variant) =>
-    page.screenshot({ path: path.join(CAPTURE_DIRECTORY, `${name}.${variant}.png`) });
+export async function captureScreen(
+  page: Page,
+  devtools: CDPSession,
+  name: string,
+  isClockPaused: boolean,
+) {
+  async function saveCapture(variant) {
+    // react-native-web reports a layout from a timer.
+    if (isClockPaused) await page.clock.runFor(20);
+    await page.screenshot({ path: path.join(CAPTURE_DIRECTORY, `${name}.${variant}.png`) });
+  }
 
   for (const phone of ['small', 'large'] as const) {
     await emulatePhone(page, devtools, phone);

@@ -44,8 +44,8 @@ async function createAppDriver(page, locale) {
       expect(page.getByText(text, { exact: true }).filter({ visible: true }).last()).toBeVisible(),
     /** Runs one of the scenario picker's events. */
     runAction: (label) => page.evaluate((label) => globalThis.devActions[label](), label),
-    async capture(name) {
-      await captureScreen(page, devtools, `${name}.${language}`);
+    async capture(name, { isClockPaused = false } = {}) {
+      await captureScreen(page, devtools, `${name}.${language}`, isClockPaused);
       expect.soft(await auditControls(page, MIN_TOUCH_SIZE)).toEqual([]);
     },
   };
