@@ -1,6 +1,6 @@
 import type { Pose, Side, SideLandmarks } from '@/lib/pose/types';
 
-import { MAX_HEIGHT_DIFFERENCE, OFFSET_WEIGHT, REACH_WEIGHT } from './constants';
+import { MAX_ELBOW_DROP, MAX_HEIGHT_DIFFERENCE, OFFSET_WEIGHT, REACH_WEIGHT } from './constants';
 import { getShoulderCenter } from './poseGeometry';
 
 /** Heights are above the shoulders and offsets are outward from the midline, in trunk lengths. */
@@ -14,6 +14,8 @@ export type ArmFeatures = {
 };
 
 export type Arms = Record<Side, ArmFeatures>;
+
+export const OPPOSITE_SIDE = { L: 'R', R: 'L' } as const;
 
 export function measureArms(pose: Pose, trunkLength: number): Arms {
   const center = getShoulderCenter(pose);
@@ -43,6 +45,10 @@ export function interpolateArms(from: Arms, to: Arms, weight: number): Arms {
   return createArms(
     (side, name) => from[side][name] + weight * (to[side][name] - from[side][name]),
   );
+}
+
+export function isArmBent({ wristHeight, elbowHeight }: ArmFeatures): boolean {
+  return wristHeight / 2 - elbowHeight > MAX_ELBOW_DROP;
 }
 
 /** `first` minus `second`, as a vector whose components are weighted by their reliability. */

@@ -11,8 +11,8 @@ export type BodySample = {
   shoulderCenter: Point;
   trunkLength: number;
   arms: Arms;
-  /** Vertical, in trunk lengths a second. Infinite in the first sample of a series. */
-  wristSpeed: Record<Side, number>;
+  /** Vertical speed of the faster visible wrist, in trunk lengths a second; infinite at first. */
+  wristSpeed: number;
   isWristVisible: Record<Side, boolean>;
 };
 
@@ -33,7 +33,7 @@ export function createBodySample(
       ...observed,
       trunkLength: rawTrunkLength,
       arms: measureArms(pose, rawTrunkLength),
-      wristSpeed: { L: Infinity, R: Infinity },
+      wristSpeed: Infinity,
     };
   }
 
@@ -44,11 +44,13 @@ export function createBodySample(
   const rawArms = measureArms(pose, trunkLength);
   const arms = interpolateArms(previous.arms, rawArms, getWeight(FEATURE_SMOOTHING_MS));
   const getWristSpeed = (side: Side): number =>
-    (Math.abs(arms[side].wristHeight - previous.arms[side].wristHeight) * 1000) / elapsedMs;
+    observed.isWristVisible[side]
+      ? (Math.abs(arms[side].wristHeight - previous.arms[side].wristHeight) * 1000) / elapsedMs
+      : 0;
   return {
     ...observed,
     trunkLength,
     arms,
-    wristSpeed: { L: getWristSpeed('L'), R: getWristSpeed('R') },
+    wristSpeed: Math.max(getWristSpeed('L'), getWristSpeed('R')),
   };
 }

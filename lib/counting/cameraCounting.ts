@@ -1,11 +1,10 @@
 import type { PoseFrame, Side } from '@/lib/pose/types';
 
-import { TRACKING_TIMEOUT_MS } from './constants';
-import { observeFrame } from './punchDetector';
+import { MIN_PUNCH_INTERVAL_MS, TRACKING_TIMEOUT_MS } from './constants';
+import { observeFrame, type Observation } from './punchDetector';
 import {
   countPunch,
   isCountedByOtherSource,
-  isTooCloseToCount,
   isTrackingLost,
   type Punch,
   type SessionState,
@@ -34,23 +33,47 @@ function closeGap(session: SessionState, timeMs: number): SessionState {
   return {
     ...session,
     isSynchronized: false,
+    deferredPunch: null,
     recentGaps: [...earlierGaps, { ...gap, endMs: timeMs }],
   };
 }
 
+/**
+ * At a low frame rate, two fast punches can be seen less than the minimum interval apart. The second
+ * is deferred until the interval has passed, and dropped if the first fist is out again by then.
+ */
+function countDeferredPunch(session: SessionState, timeMs: number): SessionTransition {
+  const punch = session.deferredPunch;
+  if (!punch || punch.timeMs > timeMs) return { session, events: [] };
+  return countPunch({ ...session, lastSide: punch.side, deferredPunch: null }, punch);
+}
+
 function applyExtension(session: SessionState, side: Side, timeMs: number): SessionTransition {
   const punch: Punch = { timeMs, side, source: 'camera' };
-  const synchronized = { ...session, lastSide: side, isSynchronized: true, isResting: false };
-  if (
-    !session.isSynchronized ||
-    side === session.lastSide ||
-    isCountedByOtherSource(session, punch)
-  ) {
-    return { session: synchronized, events: [] };
-  }
-  // A fist that is still out when the interval has passed counts then.
-  if (isTooCloseToCount(session, punch)) return { session, events: [] };
-  return countPunch(synchronized, punch);
+  const synchronized = {
+    ...session,
+    lastSide: side,
+    isSynchronized: true,
+    isResting: false,
+    deferredPunch: null,
+  };
+  const isNewPunch =
+    session.isSynchronized && side !== session.lastSide && !isCountedByOtherSource(session, punch);
+  if (!isNewPunch) return { session: synchronized, events: [] };
+
+  const earliestMs = (session.recentPunches.at(-1)?.timeMs ?? -Infinity) + MIN_PUNCH_INTERVAL_MS;
+  if (timeMs >= earliestMs) return countPunch(synchronized, punch);
+  return { session: { ...session, deferredPunch: { ...punch, timeMs: earliestMs } }, events: [] };
+}
+
+function applyObservation(
+  session: SessionState,
+  { extendedSide, isResting }: Observation,
+  timeMs: number,
+): SessionTransition {
+  if (extendedSide) return applyExtension(session, extendedSide, timeMs);
+  if (!isResting) return { session, events: [] };
+  return { session: { ...session, isResting, isSynchronized: false }, events: [] };
 }
 
 export function applyFrame(previous: SessionState, frame: PoseFrame): SessionTransition {
@@ -60,13 +83,13 @@ export function applyFrame(previous: SessionState, frame: PoseFrame): SessionTra
   const observation = observeFrame(previous.detector, frame);
   if (!observation) return { session: beforeFrame, events: [] };
 
-  const session = {
+  const tracked = {
     ...closeGap(beforeFrame, timeMs),
     detector: observation.detector,
     lastValidFrameMs: timeMs,
     lastValidArrivalMs: previous.clockMs,
   };
-  if (observation.extendedSide) return applyExtension(session, observation.extendedSide, timeMs);
-  if (!observation.isResting) return { session, events: [] };
-  return { session: { ...session, isResting: true, isSynchronized: false }, events: [] };
+  const deferred = countDeferredPunch(tracked, timeMs);
+  const { session, events } = applyObservation(deferred.session, observation, timeMs);
+  return { session, events: [...deferred.events, ...events] };
 }

@@ -1,6 +1,6 @@
 import type { Side } from '@/lib/pose/types';
 
-import { subtractArm, type ArmFeatures } from './armFeatures';
+import { isArmBent, OPPOSITE_SIDE, subtractArm, type ArmFeatures, type Arms } from './armFeatures';
 import type { BodySample } from './bodySample';
 import {
   EXTENSION_THRESHOLD,
@@ -10,9 +10,10 @@ import {
   MAX_PUNCH_OFFSET,
   MAX_STOPPED_WRIST_SPEED,
   MAX_TYPICAL_DISTANCE,
+  MIN_ARM_PROGRESS,
   ZERO_POSE_MIN_REACH,
 } from './constants';
-import { estimateExtensions, type Templates } from './templates';
+import { estimateExtensions, getArmProgress, type Templates } from './templates';
 
 export type Posture =
   /** A wrist is hidden, and the other arm is not out in its place. */
@@ -38,6 +39,30 @@ function isOutsidePunchZone(arm: ArmFeatures, template: ArmFeatures): boolean {
   return isWide || isRaised;
 }
 
+/**
+ * How unlike this user's punches the arms are: the shape of the punching arm, and how far the other
+ * wrist has sunk below its chamber. The height of the fist is left out, as the target may vary.
+ */
+function getDistanceFromTemplate(arms: Arms, template: Arms, side: Side): number {
+  const otherSide = OPPOSITE_SIDE[side];
+  const chamberDrop = Math.max(0, template[otherSide].wristHeight - arms[otherSide].wristHeight);
+  const arm = { ...arms[side], wristHeight: template[side].wristHeight };
+  return Math.hypot(...subtractArm(arm, template[side]), chamberDrop);
+}
+
+function isPunchComplete(
+  { arms, wristSpeed }: BodySample,
+  templates: Templates,
+  side: Side,
+): boolean {
+  // The difference between the arms also changes when only the other arm moves.
+  const hasArmAdvanced = getArmProgress(templates, arms, side) >= MIN_ARM_PROGRESS;
+  // A block or a brow wipe passes through the punch zone, whereas a punch ends there.
+  const isTypical = getDistanceFromTemplate(arms, templates[side], side) <= MAX_TYPICAL_DISTANCE;
+  const hasStopped = wristSpeed <= MAX_STOPPED_WRIST_SPEED;
+  return hasArmAdvanced && !isArmBent(arms[side]) && (isTypical || hasStopped);
+}
+
 /** `chamberHeight` is the height of the right wrist in the zero pose. */
 export function classifyPosture(
   sample: BodySample,
@@ -57,12 +82,9 @@ export function classifyPosture(
   if (hasLoweredWrist(sample, chamberHeight)) return { kind: 'otherMovement' };
   if (!isExtended) return { kind: 'transition' };
 
-  const arm = sample.arms[side];
-  const template = templates[side][side];
-  if (isOutsidePunchZone(arm, template)) return { kind: 'otherMovement' };
-
-  // A block, a curl or a brow wipe passes through the punch zone, whereas a punch ends there.
-  const isTypical = Math.hypot(...subtractArm(arm, template)) <= MAX_TYPICAL_DISTANCE;
-  const hasStopped = sample.wristSpeed[side] <= MAX_STOPPED_WRIST_SPEED;
-  return isTypical || hasStopped ? { kind: 'extended', side, extension } : { kind: 'transition' };
+  if (isOutsidePunchZone(sample.arms[side], templates[side][side]))
+    return { kind: 'otherMovement' };
+  return isPunchComplete(sample, templates, side)
+    ? { kind: 'extended', side, extension }
+    : { kind: 'transition' };
 }

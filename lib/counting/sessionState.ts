@@ -1,12 +1,7 @@
 import type { Side } from '@/lib/pose/types';
 
 import type { UserProfile } from './calibration';
-import {
-  MAX_BRIDGED_GAP_MS,
-  MAX_WATCH_DELAY_MS,
-  MIN_PUNCH_INTERVAL_MS,
-  SAME_PUNCH_WINDOW_MS,
-} from './constants';
+import { MAX_BRIDGED_GAP_MS, MAX_WATCH_DELAY_MS, SAME_PUNCH_WINDOW_MS } from './constants';
 import { createPunchDetector, type PunchDetector } from './punchDetector';
 import type { CounterEvent, PunchEvent } from './types';
 
@@ -34,6 +29,8 @@ export type SessionState = {
   lastSide: Side;
   /** False after a rest, gap or pause, until a fist that is out sets `lastSide` again. */
   isSynchronized: boolean;
+  /** A punch that the camera saw within the minimum interval, with the time at which it counts. */
+  deferredPunch: Punch | null;
   cameraCount: number;
   bridgedCount: number;
   activeDurationMs: number;
@@ -57,6 +54,7 @@ export function createSessionState(profile: UserProfile, clockMs: number): Sessi
     isResting: false,
     lastSide: 'L',
     isSynchronized: true,
+    deferredPunch: null,
     cameraCount: 0,
     bridgedCount: 0,
     activeDurationMs: 0,
@@ -82,6 +80,7 @@ export function resumeSession(session: SessionState, timeMs: number): SessionSta
     lastActivityMs: clockMs,
     isResting: true,
     isSynchronized: false,
+    deferredPunch: null,
     recentGaps: [],
     pendingWatchPunches: [],
   };
@@ -103,12 +102,6 @@ export function advanceClock(session: SessionState, timeMs: number): SessionStat
     recentGaps: session.recentGaps.filter((gap) => gap.endMs >= oldestMs),
     pendingWatchPunches: session.pendingWatchPunches.filter((punch) => punch.timeMs >= oldestMs),
   };
-}
-
-export function isTooCloseToCount(session: SessionState, { timeMs }: Punch): boolean {
-  return session.recentPunches.some(
-    (counted) => Math.abs(counted.timeMs - timeMs) < MIN_PUNCH_INTERVAL_MS,
-  );
 }
 
 export function isCountedByOtherSource(session: SessionState, punch: Punch): boolean {

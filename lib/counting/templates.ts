@@ -1,6 +1,6 @@
 import type { Side } from '@/lib/pose/types';
 
-import { interpolateArms, subtractArm, type Arms } from './armFeatures';
+import { interpolateArms, OPPOSITE_SIDE, subtractArm, type Arms } from './armFeatures';
 import { ADAPTATION_RATE, FULL_EXTENSION, MIN_TEMPLATE_SEPARATION } from './constants';
 
 /** How this user's arms look with each fist out. */
@@ -16,8 +16,10 @@ function subtractDifferences(first: Arms, second: Arms): number[] {
   return subtractArm(first.R, first.L).map((value, index) => value - secondDifference[index]!);
 }
 
-function getDotProduct(first: number[], second: number[]): number {
-  return first.reduce((sum, value, index) => sum + value * second[index]!, 0);
+/** The length of `vector` along `axis`, as a multiple of the length of `axis`. */
+function projectOnAxis(vector: number[], axis: number[]): number {
+  const dotProduct = vector.reduce((sum, value, index) => sum + value * axis[index]!, 0);
+  return dotProduct / Math.hypot(...axis) ** 2;
 }
 
 /**
@@ -26,9 +28,15 @@ function getDotProduct(first: number[], second: number[]): number {
  */
 export function estimateExtensions(templates: Templates, arms: Arms): Record<Side, number> {
   const axis = subtractDifferences(templates.R, templates.L);
-  const progress =
-    getDotProduct(subtractDifferences(arms, templates.L), axis) / getDotProduct(axis, axis);
+  const progress = projectOnAxis(subtractDifferences(arms, templates.L), axis);
   return { L: FULL_EXTENSION * (1 - progress), R: FULL_EXTENSION * progress };
+}
+
+/** How far one arm is from its chambered template (0) towards its extended one (1). */
+export function getArmProgress(templates: Templates, arms: Arms, side: Side): number {
+  const chambered = templates[OPPOSITE_SIDE[side]][side];
+  const axis = subtractArm(templates[side][side], chambered);
+  return projectOnAxis(subtractArm(arms[side], chambered), axis);
 }
 
 /** Moves one template towards the peak of a punch, which follows fatigue and drift. */

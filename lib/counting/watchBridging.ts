@@ -1,8 +1,7 @@
-import { MAX_BRIDGED_GAP_MS, MAX_WATCH_DELAY_MS } from './constants';
+import { MAX_BRIDGED_GAP_MS, MAX_WATCH_DELAY_MS, MIN_PUNCH_INTERVAL_MS } from './constants';
 import {
   countPunch,
   isCountedByOtherSource,
-  isTooCloseToCount,
   type Punch,
   type SessionState,
   type SessionTransition,
@@ -19,6 +18,12 @@ export function queueWatchPunch(session: SessionState, punch: Punch): SessionSta
   const pendingWatchPunches = [...session.pendingWatchPunches, punch];
   pendingWatchPunches.sort((first, second) => first.timeMs - second.timeMs);
   return { ...session, pendingWatchPunches };
+}
+
+function isTooCloseToCount(session: SessionState, { timeMs }: Punch): boolean {
+  return session.recentPunches.some(
+    (counted) => Math.abs(counted.timeMs - timeMs) < MIN_PUNCH_INTERVAL_MS,
+  );
 }
 
 function canBridge(session: SessionState, punch: Punch): boolean {
