@@ -1,11 +1,14 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { TitleKind } from '@/constants/titles';
+
 export type TabParamList = {
   Practice: undefined;
   /** `localDate` selects a day; without it the calendar keeps its selection. */
   Calendar: { localDate: string } | undefined;
-  Titles: undefined;
+  /** `kind` selects a collection. */
+  Titles: { kind: TitleKind } | undefined;
   Clips: undefined;
   Settings: undefined;
 };
