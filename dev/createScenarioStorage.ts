@@ -1,3 +1,4 @@
+import { getDateOfDayIndex, getDayIndex } from '@/lib/history/localDate';
 import type { LocalDate } from '@/lib/history/types';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -24,6 +25,13 @@ export function createScenarioRecords(
       return createSampleHistory({ today, dayCount: 70, clipCount: 8 });
     case 'tenYears':
       return createSampleHistory({ today, dayCount: 3650, sessionsPerDay: 3, clipCount: 3000 });
+    case 'allTitles': {
+      const sessions = Array.from({ length: 365 }, (_, daysAgo) => {
+        const localDate = getDateOfDayIndex(getDayIndex(today) - daysAgo);
+        return createSession({ id: localDate, localDate, count: 300 });
+      });
+      return { sessions: sessions.reverse() };
+    }
     case 'fiveDigits': {
       const sample = createSampleHistory({ today, dayCount: 400, clipCount: 3 });
       return {

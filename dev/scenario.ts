@@ -2,7 +2,7 @@ import { parse } from 'expo-linking';
 
 /** Each setting's values; the first is the default. A URL sets them as in `?camera=denied`. */
 export const SCENARIO_OPTIONS = {
-  history: ['stored', 'firstLaunch', 'empty', 'months', 'tenYears', 'fiveDigits'],
+  history: ['stored', 'firstLaunch', 'empty', 'months', 'tenYears', 'fiveDigits', 'allTitles'],
   recording: ['steady', 'fast', 'rest', 'coveredLens', 'long', 'tooFar'],
   camera: ['working', 'undetermined', 'denied', 'missing', 'failing'],
   model: ['working', 'slow', 'failing'],
