@@ -22,7 +22,7 @@ function getCirclePath(x: number, y: number, radius: number): string {
   return `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
 }
 
-/** Five staggered rows of the seigaiha wave pattern, whose scales have radius 20. */
+/** Staggered rows of the seigaiha wave pattern, whose scales have radius 20. */
 const WAVE_TRANSFORMS = [6, 16, 26, 36, 46, 56].flatMap((y, rowIndex) =>
   (rowIndex % 2 === 0 ? [-20, 20] : [-40, 0, 40]).map((x) => `translate(${x} ${y})`),
 );
@@ -49,7 +49,7 @@ export const EMBLEM_MOTIFS: Record<TitleId, MotifLayer[]> = {
   ],
   rapids: [
     {
-      path: 'M-13-12A14 14 0 0 1-1-34.5C20-37 38-19 35.5 6C33-9 24-21 11-23.5A13 13 0 0 1-13-12Z',
+      path: 'M-13-17C-13-28-4-36.5 8-35.1A36 36 0 0 1 34 12C35-4 26-21 11-24A13 13 0 1 1-13-17Z',
       transforms: getRotations(3),
     },
   ],
@@ -85,8 +85,11 @@ export const EMBLEM_MOTIFS: Record<TitleId, MotifLayer[]> = {
     { path: getCirclePath(0, -23, 10) },
   ],
   crescent: [
-    { path: 'M0-32A32 32 0 1 0 32 0A24.5 24.5 0 1 1 0-32Z' },
-    { path: STAR, transforms: ['translate(11 -11) scale(1.7)'] },
+    { path: 'M0-32A32 32 0 1 0 32 0A25 25 0 1 1 0-32Z' },
+    {
+      path: getCirclePath(0, -6.4, 4.4),
+      transforms: getRotations(3, 'translate(9 -9) rotate(45)'),
+    },
   ],
   halfMoon: [
     { path: 'M0-31A31 31 0 0 1 0 31Z' },
@@ -119,7 +122,7 @@ export const EMBLEM_MOTIFS: Record<TitleId, MotifLayer[]> = {
   ],
   fourSeasons: [
     { path: 'M0-42V42M-42 0H42', strokeWidth: 1.5 },
-    // Clockwise from the top left: cherry blossom, sun, maple leaf, snowflake.
+    // Clockwise from the top left: cherry blossom, sun, ginkgo leaf, snowflake.
     {
       path: 'M0-2C-5-5-5.5-10-2.2-13.5L0-11.3L2.2-13.5C5.5-10 5-5 0-2Z',
       transforms: getRotations(5, 'translate(-17 -16.5)'),
@@ -127,12 +130,9 @@ export const EMBLEM_MOTIFS: Record<TitleId, MotifLayer[]> = {
     { path: getCirclePath(17, -17, 6) },
     { path: 'M0-9V-12', strokeWidth: 2.4, transforms: getRotations(8, 'translate(17 -17)') },
     {
-      path: 'M0 2C-4-3-3.5-8 0-15C3.5-8 4-3 0 2Z',
-      transforms: [-100, -50, 0, 50, 100].map(
-        (angle) => `translate(17 19) rotate(${angle}) scale(${Math.abs(angle) > 60 ? 0.8 : 1})`,
-      ),
+      path: 'M1 13C0 5 2 2 13-1C12-7 7-11 1.8-11L0-4L-1.8-11C-7-11-12-7-13-1C-2 2-1 5-1 13Z',
+      transforms: ['translate(17 17)'],
     },
-    { path: 'M17 19V29', strokeWidth: 1.8 },
     {
       path: 'M0 0V-12.5M-3.2-10L0-7L3.2-10',
       strokeWidth: 1.9,

@@ -13,7 +13,7 @@ export const onboarding = {
   zeroPose: {
     title: 'Start from zero',
     message:
-      'Hold your left fist out and your right fist at your waist for one second. Your next right punch is number one.',
+      'Face the phone with your left fist out and your right fist at your waist. Hold for a second; the next right punch counts as one.',
     leftFist: 'Left fist',
     leftPosition: 'out in front',
     rightFist: 'Right fist',

@@ -1,1 +1,17 @@
-export const practice = {};
+export const practice = {
+  start: 'Start',
+  shareCard: 'Share card',
+  streakLabel: { one: 'Current streak: %{count} day', other: 'Current streak: %{count} days' },
+  today: 'Today',
+  goalMet: 'Goal met',
+  ofGoal: 'of %{goal} punches',
+  todayLabel: '%{total} of %{goal} punches today',
+  todayGoalMetLabel: '%{total} of %{goal} punches today, goal met',
+  dayLabel: '%{date}: %{total} of %{goal} punches',
+  dayGoalMetLabel: '%{date}: %{total} of %{goal} punches, goal met',
+  nextTitle: 'Next: %{name}',
+  nextTitleLabel: 'Next title: %{name}, %{remaining}',
+  allTitlesEarned: 'Every title earned',
+  allTitlesMessage: 'See your collection',
+  records: { lifetime: 'Lifetime', bestStreak: 'Best streak', bestDay: 'Best day' },
+};

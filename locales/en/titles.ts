@@ -25,7 +25,7 @@ export const titles = {
     fullMoon: 'Two weeks, and the circle is whole.',
     newMoon: 'One whole cycle, and the next begins.',
     hundredDayBloom: 'The crape myrtle flowers for a hundred days.',
-    fourSeasons: 'Blossom, sun, red leaves and snow.',
+    fourSeasons: 'Blossom, sun, autumn leaves and snow.',
   },
   requirement: {
     total: '%{count} punches',
@@ -49,5 +49,4 @@ export const titles = {
   lockedLabel: '%{name}, locked, %{progress}',
   setShareTitle: 'Use on share card',
   clearShareTitle: 'Remove from card',
-  isShareTitle: 'On your share card',
 };

@@ -14,7 +14,8 @@ export const onboarding: typeof english = {
   },
   zeroPose: {
     title: 'ゼロの構えから',
-    message: '左拳を前に出し、右拳を腰に引いて1秒止めます。次の右の突きが1本目です。',
+    message:
+      'スマホに向かって左拳を前に出し、右拳を腰に引いて1秒止めます。次の右の突きが1本目です。',
     leftFist: '左拳',
     leftPosition: '前に出す',
     rightFist: '右拳',

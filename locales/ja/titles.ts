@@ -51,5 +51,4 @@ export const titles: typeof english = {
   lockedLabel: '%{name}、未獲得、%{progress}',
   setShareTitle: 'シェアカードに使う',
   clearShareTitle: 'カードから外す',
-  isShareTitle: 'シェアカードに表示中',
 };

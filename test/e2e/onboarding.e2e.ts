@@ -1,0 +1,32 @@
+import { expect } from '@playwright/test';
+
+import { test } from './support/test';
+
+test('a new user passes through onboarding to Practice', async ({ app, page }) => {
+  const { t } = app;
+  const waitForStep = (topic: 'placement' | 'zeroPose' | 'privacy' | 'goal' | 'camera') =>
+    expect(page.getByRole('heading', { name: t(`onboarding.${topic}.title`) })).toBeInViewport({
+      ratio: 1,
+    });
+  await app.open({ history: 'firstLaunch', camera: 'undetermined' });
+
+  for (const topic of ['placement', 'zeroPose', 'privacy'] as const) {
+    await waitForStep(topic);
+    await app.capture(`onboarding-${topic}`);
+    await app.pressButton(t('onboarding.next'));
+  }
+
+  await waitForStep('goal');
+  await app.capture('onboarding-goal');
+  const goalField = page.getByRole('textbox', { name: t('onboarding.goalPicker.label') });
+  await goalField.fill('99999');
+  await app.capture('onboarding-goal-error');
+  await goalField.fill('1,000');
+  await app.pressButton(t('onboarding.next'));
+
+  await waitForStep('camera');
+  await app.capture('onboarding-camera');
+  await app.pressButton(t('onboarding.camera.continue'));
+
+  await expect(page.getByLabel(t('practice.todayLabel', { total: 0, goal: 1000 }))).toBeVisible();
+});
