@@ -32,6 +32,12 @@ export function formatSeconds(durationMs: number, { t }: Localization): string {
   return t('clips.seconds', { seconds: (durationMs / 1000).toFixed(1) });
 }
 
+export function formatOffset(offsetMs: number, localization: Localization): string {
+  const magnitude = formatSeconds(Math.abs(offsetMs), localization);
+  if (offsetMs === 0) return magnitude;
+  return `${offsetMs > 0 ? '+' : '−'}${magnitude}`;
+}
+
 /** Decimal units, as both systems' storage settings use. */
 export function formatByteCount(byteCount: number, { t }: Localization): string {
   const roundToTenths = (value: number): number => Math.round(value * 10) / 10;

@@ -2,6 +2,7 @@ export const clips = {
   title: 'Clips',
   overline: 'Your first four punches',
   count: { one: '%{count} clip', other: '%{count} clips' },
+  spaceUsed: '%{size} used',
   megabytes: '%{size} MB',
   gigabytes: '%{size} GB',
   seconds: '%{seconds} s',

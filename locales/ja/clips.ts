@@ -4,6 +4,7 @@ export const clips: typeof english = {
   title: 'クリップ',
   overline: '最初の4本の記録',
   count: { one: '%{count}件', other: '%{count}件' },
+  spaceUsed: '%{size} 使用中',
   megabytes: '%{size} MB',
   gigabytes: '%{size} GB',
   seconds: '%{seconds}秒',
