@@ -28,6 +28,13 @@ export type Localization = Locale & {
   formatDate(date: Date, style: DateStyle): string;
 };
 
+/** The `hour12` option would write 00:05 as 24:05 in en-US, and as 0:05 am in en-GB. */
+function getHourCycle(locale: Locale): Intl.DateTimeFormatOptions['hourCycle'] {
+  if (locale.uses24HourClock === null) return undefined;
+  if (locale.uses24HourClock) return 'h23';
+  return locale.language === 'ja' ? 'h11' : 'h12';
+}
+
 export function createLocalization(locale: Locale): Localization {
   const numberFormat = new Intl.NumberFormat(locale.languageTag);
   const formatNumber = (value: number): string => numberFormat.format(value);
@@ -49,7 +56,7 @@ export function createLocalization(locale: Locale): Localization {
       dateFormats.get(cacheKey) ??
       new Intl.DateTimeFormat(locale.languageTag, {
         ...DATE_STYLES[style],
-        hour12: locale.uses24HourClock === null ? undefined : !locale.uses24HourClock,
+        hourCycle: getHourCycle(locale),
       });
     dateFormats.set(cacheKey, format);
     return format.format(date);
