@@ -13,7 +13,7 @@ const FIXED_COLORS = {
   scrim: 'rgba(10, 10, 10, 0.6)',
   heavyScrim: 'rgba(10, 10, 10, 0.88)',
   /** Text and fills on the screen background, which is dark in both themes. */
-  onBackgroundMuted: '#C9CAD8',
+  onBackgroundMuted: '#D8D9E4',
   onBackgroundFill: 'rgba(255, 255, 255, 0.14)',
   onBackgroundDivider: 'rgba(255, 255, 255, 0.18)',
   videoPanel: '#1C1C1E',
