@@ -19,6 +19,8 @@ export function TabScreen({ children, ...headerProps }: Props): ReactElement {
       <ScrollView
         style={{ marginTop: insets.top }}
         showsVerticalScrollIndicator={false}
+        // A Dialog among the children would otherwise lose its first tap to dismissing the keyboard.
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: padding.bottomWithTabBar }]}
       >
         <TabHeader {...headerProps} />
