@@ -1,7 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createAudioPlayer } from 'expo-audio';
 import { BackHandler } from 'react-native';
 
+import { SkeletonOverlay } from '@/app/session/SkeletonOverlay';
 import { createSession } from '@/dev/storedRecords';
+import { createSoundPlayer } from '@/services/device/soundPlayer';
 import { advanceTime, openTab, pressButton, renderApp, TODAY } from '@/test/support/renderApp';
 import {
   countSounds,
@@ -9,8 +12,14 @@ import {
   getLiveCount,
   getSpokenTexts,
   playFrames,
+  playFramesInOneRender,
   startSession,
 } from '@/test/support/session';
+
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: async () => {},
+  createAudioPlayer: jest.fn(() => ({ addListener: () => {}, play: () => {} })),
+}));
 
 const getPreview = () => screen.getByTestId('camera-preview', { includeHiddenElements: true });
 
@@ -274,7 +283,7 @@ describe('the record', () => {
   test('killed at 437 punches, the next launch files 430, once', async () => {
     const services = await renderApp();
     const person = await startSession(services);
-    await playFrames(services, person.punchAlternately(437, 200));
+    await playFramesInOneRender(services, person.punchAlternately(437, 200));
     expect(getLiveCount()).toBe(437);
 
     await relaunchApp(await relaunchApp(services));
@@ -376,5 +385,36 @@ describe('the watch', () => {
     await advanceTime(100);
 
     expect(screen.getByLabelText('Lifetime: 60')).toBeOnTheScreen();
+  });
+});
+
+describe('cost', () => {
+  test('5,000 punches give 5,000 ticks and 500 announcements without another player', async () => {
+    const services = await renderApp();
+    const { prepare, play } = createSoundPlayer();
+    Object.assign(services.soundPlayer, { prepare, play: jest.fn(play) });
+    const person = await startSession(services);
+    const expectedPlayerCount = jest.mocked(createAudioPlayer).mock.calls.length;
+    services.speechSynthesizer.speak.mockClear();
+
+    await playFramesInOneRender(services, person.punchAlternately(5000, 200));
+
+    expect(countSounds(services, 'tick')).toBe(5000);
+    expect(getSpokenTexts(services)).toHaveLength(500);
+    expect(createAudioPlayer).toHaveBeenCalledTimes(expectedPlayerCount);
+  });
+
+  test('a frame without a count renders only the overlay', async () => {
+    const services = await renderApp();
+    const person = await startSession(services, 1);
+    // A component that renders again gives its children new props objects.
+    const previousProps = new Set(screen.UNSAFE_root.findAll(() => true).map(({ props }) => props));
+
+    await playFrames(services, person.hold(33));
+
+    const updatedSubtrees = screen.UNSAFE_root.findAll(({ props }) => !previousProps.has(props), {
+      deep: false,
+    });
+    expect(updatedSubtrees.map(({ parent }) => parent.type)).toEqual([SkeletonOverlay]);
   });
 });

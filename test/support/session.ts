@@ -3,14 +3,20 @@ import { act, screen } from '@testing-library/react-native';
 import { createPoseSequence } from './poseSequences';
 import { advanceTime, pressButton, type TestServices } from './renderApp';
 
+function emitFrameOnTime(services: TestServices, frame) {
+  jest.advanceTimersByTime(Math.max(0, frame.timeMs - services.clock.getMonotonicMs()));
+  services.poseSource.emitFrame(frame);
+}
+
 /** Emits each frame at its own time, and runs the timers that fall between the frames. */
 export async function playFrames(services: TestServices, frames) {
-  for (const frame of frames) {
-    act(() => {
-      jest.advanceTimersByTime(Math.max(0, frame.timeMs - services.clock.getMonotonicMs()));
-      services.poseSource.emitFrame(frame);
-    });
-  }
+  for (const frame of frames) act(() => emitFrameOnTime(services, frame));
+  await advanceTime();
+}
+
+/** For thousands of frames, when what the screen shows between them does not matter. */
+export async function playFramesInOneRender(services: TestServices, frames) {
+  act(() => frames.forEach((frame) => emitFrameOnTime(services, frame)));
   await advanceTime();
 }
 
