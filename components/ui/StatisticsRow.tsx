@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 
 import { Text } from './Text';
@@ -53,7 +52,7 @@ export function StatisticsRow({ statistics, isOnBackground = false }: Props): Re
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  cell: { flex: 1, alignItems: 'center', paddingHorizontal: SPACING.xs },
+  cell: { flex: 1, alignItems: 'center', paddingHorizontal: 1 },
   dividedCell: { borderLeftWidth: 1 },
   compactValue: { fontSize: 17, letterSpacing: -0.5 },
 });
