@@ -9,7 +9,7 @@ export const settings = {
   },
   goal: {
     title: 'Daily goal',
-    message: 'A new goal applies from today. Past days keep the goal they had.',
+    message: 'A new goal applies from today. Past days keep their own.',
   },
   sounds: { title: 'Sounds', description: 'A tick for every punch' },
   voice: { title: 'Voice', description: 'Says the count every 10 punches' },
@@ -51,7 +51,7 @@ export const settings = {
   },
   privacy: {
     title: 'Privacy and limits',
-    heading: 'Your practice stays on this phone',
+    heading: 'Your practice is private',
     summary: 'There is no account, advertising or tracking, and Senbon works without a network.',
     privacyHeading: 'Privacy',
     camera: {

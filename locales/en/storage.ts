@@ -12,7 +12,7 @@ export const storage = {
     punches: 'Punches',
     titles: 'Titles',
     exportTitle: 'Save a copy',
-    exportDescription: 'One file with your sessions, titles and past goals',
+    exportDescription: 'Sessions, titles and goals in one file',
     clipsExcluded: 'Clips are not included.',
     export: 'Export backup',
     exported: 'Backup file created. If you did not save or send it, export it again.',
@@ -20,7 +20,7 @@ export const storage = {
     importDescription: 'Adds the sessions that this phone lacks. You see a preview first.',
     import: 'Import backup',
     rawDataDescription:
-      'For repairs: everything exactly as stored, including records that were set aside. Not a backup that you can import.',
+      'For repairs only: everything as stored, including records that were set aside. It cannot be imported.',
   },
   preview: {
     title: 'Import this backup?',
@@ -84,7 +84,7 @@ export const storage = {
   writeFailure: {
     title: 'Changes not saved',
     repeatedTitle: 'Still not saved',
-    message: 'Keep Senbon open and free up some space.',
+    message: 'Don’t quit Senbon. Free up some space, then retry.',
     retry: 'Retry',
   },
 };

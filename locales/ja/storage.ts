@@ -88,7 +88,7 @@ export const storage: typeof english = {
   writeFailure: {
     title: '保存できていません',
     repeatedTitle: 'まだ保存できません',
-    message: 'Senbonを閉じずに、空き容量を増やしてください。',
+    message: 'Senbonを終了せず、空き容量を増やして再試行してください。',
     retry: '再試行',
   },
 };
