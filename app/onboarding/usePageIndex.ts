@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 
 /** A pager's index, which Android's back button lowers until the first page is reached. */
 export function usePageIndex(): [number, (pageIndex: number) => void] {
@@ -7,7 +7,7 @@ export function usePageIndex(): [number, (pageIndex: number) => void] {
 
   useEffect(() => {
     Keyboard.dismiss();
-    if (pageIndex === 0) return;
+    if (Platform.OS !== 'android' || pageIndex === 0) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       setPageIndex(pageIndex - 1);
       return true;

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { emulatePhone } from './support/captureScreen';
 import { test } from './support/test';
 
 test('Practice before the first session', async ({ app }) => {
@@ -27,7 +28,7 @@ test('Practice with every title earned', async ({ app }) => {
 });
 
 test('Start is above the tab bar on the smallest phone', async ({ app, page }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
+  await emulatePhone(page, await page.context().newCDPSession(page), 'small');
   await app.open({ history: 'fiveDigits' });
 
   const start = await page.getByRole('button', { name: app.t('practice.start') }).boundingBox();
