@@ -16,6 +16,8 @@ type Props = {
   maxFontSize: number;
   color: ColorName;
   accessibilityLabel?: string;
+  /** False sets proportional digits, for a number that does not change. They can be 5% wider. */
+  isTabular?: boolean;
 };
 
 /** A large number that shrinks to fit `maxWidth`, with no measuring pass between two values. */
@@ -25,6 +27,7 @@ export function FittedNumber({
   maxFontSize,
   color,
   accessibilityLabel,
+  isTabular = true,
 }: Props): ReactElement {
   const text = useLocalization().formatNumber(value);
   const digitCount = String(value).length;
@@ -36,6 +39,7 @@ export function FittedNumber({
       variant="display"
       color={color}
       align="center"
+      isNumeric={isTabular}
       allowFontScaling={false}
       aria-label={accessibilityLabel}
       style={{
