@@ -1,5 +1,5 @@
-import { memo, type ReactElement } from 'react';
 import { parseISO } from 'date-fns/parseISO';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -32,6 +32,8 @@ export const DayCell = memo(function DayCell({
   const date = parseISO(day.localDate);
   const isToday = day.localDate === today;
   const isUpcoming = day.localDate > today && day.total === 0;
+  // A day that met its goal has a dark tile in both themes.
+  const todayBadgeColor = day.goalMet ? colors.cream : colors.accentFill;
 
   const labelParts = [
     isToday && t('calendar.today'),
@@ -41,8 +43,8 @@ export const DayCell = memo(function DayCell({
   ];
 
   function getTextColor(): ColorName {
-    if (isToday) return 'indigoDark';
-    if (day.goalMet) return 'white';
+    if (day.goalMet) return isToday ? 'indigoDark' : 'white';
+    if (isToday) return 'onAccentFill';
     return isUpcoming ? 'textMuted' : 'text';
   }
 
@@ -59,7 +61,7 @@ export const DayCell = memo(function DayCell({
           !isUpcoming && { backgroundColor: colors[`shade${getShadeLevel(day)}`] },
         ]}
       >
-        <View style={isToday && [styles.todayBadge, { backgroundColor: colors.cream }]}>
+        <View style={isToday && [styles.todayBadge, { backgroundColor: todayBadgeColor }]}>
           <Text
             variant="bodyStrong"
             color={getTextColor()}
@@ -88,11 +90,11 @@ const styles = StyleSheet.create({
   },
   dayNumber: { lineHeight: 18 },
   todayBadge: {
-    minWidth: 26,
+    minWidth: 28,
     alignItems: 'center',
-    paddingHorizontal: 3,
+    paddingHorizontal: 4,
     borderRadius: RADIUS.pill,
-    borderWidth: 1,
+    paddingVertical: 1,
   },
   goalMark: { position: 'absolute', bottom: 3 },
   selectionRing: {

@@ -17,23 +17,25 @@ export function ShadeLegend(): ReactElement {
   return (
     <View aria-hidden style={styles.legend}>
       <View style={styles.group}>
-        <Text variant="caption" color="textMuted">
-          {t('calendar.less')}
-        </Text>
+        <LegendLabel text={t('calendar.less')} />
         {SHADES.map((shade) => (
           <View key={shade} style={[styles.swatch, { backgroundColor: colors[shade] }]} />
         ))}
-        <Text variant="caption" color="textMuted">
-          {t('calendar.more')}
-        </Text>
+        <LegendLabel text={t('calendar.more')} />
       </View>
       <View style={styles.group}>
         <GoalMark />
-        <Text variant="caption" color="textMuted">
-          {t('calendar.goalMet')}
-        </Text>
+        <LegendLabel text={t('calendar.goalMet')} />
       </View>
     </View>
+  );
+}
+
+function LegendLabel({ text }: { text: string }): ReactElement {
+  return (
+    <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
+      {text}
+    </Text>
   );
 }
 

@@ -42,5 +42,5 @@ export function SessionHeadline({ session }: { session: Session }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  headline: { alignItems: 'center', paddingBottom: SPACING.xs },
+  headline: { alignItems: 'center', gap: SPACING.xs, paddingBottom: SPACING.xs },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '@/constants/theme';
+import { useColors } from '@/hooks/useColors';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useLocalization } from '@/hooks/useLocalization';
 
@@ -10,6 +11,7 @@ import { ShareCard, type ShareCardContent } from './ShareCard';
 
 /** The card at the largest size that the remaining space allows. */
 export function CardPreview({ content }: { content: ShareCardContent }): ReactElement {
+  const colors = useColors();
   const { t } = useLocalization();
   const [area, handleLayout] = useLayoutSize();
   const description = [
@@ -31,6 +33,13 @@ export function CardPreview({ content }: { content: ShareCardContent }): ReactEl
           content={content}
           width={Math.min(area.width, area.height * CARD_ASPECT_RATIO)}
         />
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            styles.outline,
+            { borderColor: colors.onBackgroundFill },
+          ]}
+        />
       </View>
     </View>
   );
@@ -46,4 +55,5 @@ const styles = StyleSheet.create({
   },
   // Absolute, so that the card does not change the size that it is fitted to.
   frame: { position: 'absolute', borderRadius: RADIUS.card, overflow: 'hidden' },
+  outline: { borderWidth: 1, borderRadius: RADIUS.card },
 });

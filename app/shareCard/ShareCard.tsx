@@ -53,7 +53,7 @@ export function ShareCard({ content, width }: Props): ReactElement {
     <View
       style={[styles.card, { width, height, padding: 32 * scale, backgroundColor: colors.black }]}
     >
-      <CardBackdrop width={width} height={height} />
+      <CardBackdrop width={width} height={height} hasRing={titleId === null} />
       <Text variant="overline" color="gold" {...getTextProps(14, 1.5)}>
         {formatDate(parseISO(localDate), 'long')}
       </Text>
@@ -65,12 +65,13 @@ export function ShareCard({ content, width }: Props): ReactElement {
             <TitleName titleId={titleId} color="white" kanjiColor="gold" {...getTextProps(21)} />
           </View>
         )}
-        <View>
+        <View style={{ gap: 4 * scale }}>
           <FittedNumber
             value={punchCount}
-            maxWidth={292 * scale}
-            maxFontSize={(titleId ? 124 : 168) * scale}
+            maxWidth={(titleId ? 272 : 240) * scale}
+            maxFontSize={(titleId ? 124 : 132) * scale}
             color="gold"
+            isTabular={false}
           />
           <Text variant="overline" color="white" {...getTextProps(15, 3)}>
             {t('share.punchesToday', { count: punchCount })}

@@ -60,6 +60,11 @@ export function SummaryHeader({ punchCount, day, width, isCompact }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.lg },
+  header: {
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingBottom: SPACING.lg,
+  },
   progress: { minWidth: 200, maxWidth: '100%', gap: SPACING.sm, paddingTop: SPACING.xs },
 });

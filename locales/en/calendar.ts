@@ -37,8 +37,7 @@ export const calendar = {
   },
   edit: {
     action: 'Edit count',
-    message:
-      'Senbon counted %{originalCount}. Your totals and streaks follow the number you enter.',
+    message: 'Senbon counted %{originalCount}. Totals and streaks follow your number.',
     field: 'Punches',
     errors: {
       empty: 'Enter the number of punches.',

@@ -8,5 +8,5 @@ export const share = {
   noTitle: 'No title',
   noTitlesYet: 'Once you earn a title, you can add it here.',
   action: 'Share',
-  failed: 'The card could not be shared. Please try again.',
+  failed: 'The card could not be shared. Try again.',
 };
