@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { SourceMap, type SourceMapPayload } from 'node:module';
 import path from 'node:path';
-import { runInNewContext } from 'node:vm';
+import { compileFunction } from 'node:vm';
 
 type ModuleExports = Record<string, unknown>;
 type RequireModule = (moduleId: number) => ModuleExports;
@@ -39,26 +39,23 @@ export function readExportedBundle(outputDirectory: string, platform: string): E
   };
 }
 
-/** A minified Metro bundle defines one module on each line: `__d(factory, id, dependencyIds)`. */
+/** In a minified Metro bundle, each `__d(factory, id, dependencyIds)` call starts a line. */
 function parseModules(bundle: ExportedBundle): Map<number, BundledModule> {
   const sourceMap = new SourceMap(bundle.sourceMap);
+  const lines = bundle.code.split('\n');
   const modules = new Map<number, BundledModule>();
-  const definitions = bundle.code
-    .split('\n')
-    .map((line, lineIndex) => (line.startsWith('__d(') ? `lineIndex=${lineIndex};${line}` : line))
-    // The polyfills come before the first module, and `__r(id)` starts the app.
-    .join('\n')
-    .replace(/^[^]*?(?=^lineIndex=)/m, '')
-    .replace(/^__r\(\d+\);$/gm, '');
-  const context = {
-    lineIndex: 0,
-    __d(factory: ModuleFactory, moduleId: number, dependencyIds: number[]): void {
-      const entry = sourceMap.findEntry(context.lineIndex, Number.MAX_SAFE_INTEGER);
-      const source = 'originalSource' in entry ? entry.originalSource : '';
+
+  for (const [lineIndex, line] of lines.entries()) {
+    // This skips the few libraries whose licence comment spreads them over several lines.
+    if (!/^__d\(.*,\d+,\[[\d,]*\]\);$/s.test(line)) continue;
+    // The wrapper at both ends of the line has no mapping.
+    const entry = sourceMap.findEntry(lineIndex, Math.floor(line.length / 2));
+    const source = ('originalSource' in entry && entry.originalSource) || '';
+    const defineModule = compileFunction(line, ['__d']);
+    defineModule((factory: ModuleFactory, moduleId: number, dependencyIds: number[]) => {
       modules.set(moduleId, { source, factory, dependencyIds });
-    },
-  };
-  runInNewContext(definitions, context);
+    });
+  }
   return modules;
 }
 
