@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CameraIllustration } from '@/components/illustrations/CameraIllustration';
@@ -16,8 +16,13 @@ const ILLUSTRATIONS = {
   camera: CameraIllustration,
 };
 
-/** The illustration takes the height that the text leaves; large text scrolls. */
-export function IllustratedPanel({ topic }: { topic: keyof typeof ILLUSTRATIONS }): ReactElement {
+type Props = { topic: keyof typeof ILLUSTRATIONS };
+
+/**
+ * The illustration takes the height that the text leaves; large text scrolls. Memoised, because a
+ * change of page in mid-swipe would otherwise render every panel's SVG paths again.
+ */
+export const IllustratedPanel = memo(function IllustratedPanel({ topic }: Props): ReactElement {
   const Illustration = ILLUSTRATIONS[topic];
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
@@ -29,7 +34,7 @@ export function IllustratedPanel({ topic }: { topic: keyof typeof ILLUSTRATIONS 
       <PanelHeading topic={topic} />
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: {

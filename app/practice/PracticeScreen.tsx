@@ -24,8 +24,8 @@ import { TodayRing } from './TodayRing';
 
 const MIN_RING_SIZE = 176;
 const MAX_RING_SIZE = 224;
-/** The header, the rest of the ring's card and the Start button, which must fit with the ring. */
-const RESERVED_HEIGHT = 244;
+/** What must fit with the ring: the header, the rest of its card, Start and the next card's edge. */
+const RESERVED_HEIGHT = 262;
 /** On a narrower screen the streak shows without its unit, to stay beside the heading. */
 const MIN_WIDTH_FOR_STREAK_UNIT = 360;
 

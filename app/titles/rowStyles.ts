@@ -6,11 +6,11 @@ export const ROW_EMBLEM_SIZE = 56;
 
 export const rowStyles = StyleSheet.create({
   row: {
-    minHeight: 82,
+    minHeight: 78,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingVertical: SPACING.md,
+    paddingVertical: SPACING.sm,
   },
   details: { flex: 1 },
 });

@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import type { ColorName } from '@/constants/theme';
@@ -20,13 +21,22 @@ export function TitleName({
   const name = useLocalization().t(`titles.names.${titleId}`);
   const kanji = TITLES.find(({ id }) => id === titleId)?.kanji;
   return (
-    <Text variant={variant} aria-label={name} {...textProps}>
-      {name}
+    // Separate texts, so that a line never breaks between two kanji.
+    <View style={[styles.row, textProps.align === 'center' && styles.centeredRow]}>
+      <Text variant={variant} {...textProps} style={[styles.name, textProps.style]}>
+        {name}
+      </Text>
       {kanji !== name && (
-        <Text variant={variant} {...textProps} weight="500" color={kanjiColor}>
-          {` ${kanji}`}
+        <Text variant={variant} {...textProps} weight="500" color={kanjiColor} aria-hidden>
+          {kanji}
         </Text>
       )}
-    </Text>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  centeredRow: { justifyContent: 'center' },
+  name: { flexShrink: 1 },
+});

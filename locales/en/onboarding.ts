@@ -20,7 +20,7 @@ export const onboarding = {
     rightPosition: 'at your waist',
   },
   privacy: {
-    title: 'It stays on your phone',
+    title: 'Kept on this phone',
     message:
       'Clips and records are never uploaded automatically. Senbon counts and keeps your log; it does not judge technique, force or rank.',
   },
@@ -29,7 +29,7 @@ export const onboarding = {
     message: 'You can change it later in Settings.',
   },
   camera: {
-    title: 'Senbon counts by camera',
+    title: 'Count by camera',
     message:
       'Your phone will now ask for camera access. The camera is on only during a session, and no sound is recorded.',
     continue: 'Continue',

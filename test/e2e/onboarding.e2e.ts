@@ -30,3 +30,17 @@ test('a new user passes through onboarding to Practice', async ({ app, page }) =
 
   await expect(page.getByLabel(t('practice.todayLabel', { total: 0, goal: 1000 }))).toBeVisible();
 });
+
+test('the placement guide opens from Settings and closes with Done', async ({ app, page }) => {
+  const { t } = app;
+  await app.open({ history: 'empty' });
+  await app.openTab('Settings');
+  await app.pressButton(t('settings.placementGuide'));
+  await app.capture('placement-guide');
+
+  await app.pressButton(t('onboarding.next'));
+  await app.capture('placement-guide-zero-pose');
+  await app.pressButton(t('common.done'));
+
+  await expect(page.getByText(t('onboarding.zeroPose.title'))).toBeHidden();
+});
