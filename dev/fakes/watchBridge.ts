@@ -89,7 +89,6 @@ export function createFakeWatchBridge({
         break;
       case 'sessionState':
         shownPhoneTimeMs = message.phoneTimeMs;
-        if (message.status !== 'active') sequenceNumber = 0;
         if (message.status === 'idle') resendOutbox();
         break;
     }

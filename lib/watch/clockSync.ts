@@ -10,7 +10,7 @@ type RoundTrip = { durationMs: number; offsetMs: number };
 
 export type ClockSync = {
   /** Returns true when the round trip was usable and more are needed to fill the window. */
-  addResponse(response: ClockResponseMessage, receivedAtMs: number): boolean;
+  addResponse(response: Omit<ClockResponseMessage, 'type'>, receivedAtMs: number): boolean;
   /** Returns null until a round trip has completed. */
   convertToPhoneTime(watchTimeMs: number): number | null;
   reset(): void;

@@ -9,7 +9,7 @@ const MAX_RUN_COUNT = 99_999;
 
 const assistSchema = z.object({
   type: z.literal('assist'),
-  /** Starts at 1 whenever the phone's session becomes active. */
+  /** Counts from 1 since the watch app was launched. */
   sequenceNumber: z.int().positive(),
   /** Milliseconds on the watch's clock. */
   t: z.number(),

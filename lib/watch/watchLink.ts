@@ -4,9 +4,9 @@ import type { Session } from '@/lib/history/types';
 import { createClockSync } from './clockSync';
 import { createCommandFilter } from './commandFilter';
 import { createWatchSession, getPunchSide } from './conversions';
+import { createDuplicateFilter } from './duplicateFilter';
 import { decodeWatchMessage, encodeMessage } from './messages';
 import type { AssistMessage, PhoneMessage, SessionDoneMessage } from './messages';
-import { createReorderBuffer } from './reorderBuffer';
 import type { PhoneSessionState, WatchCommand, WatchPunch, WatchTransport } from './types';
 
 /** The watch leaves assisting mode after four missed heartbeats, so a dead phone frees it. */
@@ -25,7 +25,7 @@ export type WatchLink = {
   isLinked(): boolean;
   /** Reports changes only. */
   subscribeToLink(listener: (isLinked: boolean) => void): () => void;
-  /** Reports every punch that the watch senses while the session is active with assistance on. */
+  /** Reports each sensed punch once, in arrival order, while active with assistance on. */
   subscribeToPunches(listener: (punch: WatchPunch) => void): () => void;
   subscribeToCommands(listener: (command: WatchCommand) => void): () => void;
   /** Call on every change. The link repeats the state until its status is `idle`. */
@@ -39,7 +39,7 @@ export function createWatchLink({ bridge, clock, saveSession }: WatchLinkOptions
   const commandEmitter = createEmitter<WatchCommand>();
   const clockSync = createClockSync();
   const commandFilter = createCommandFilter();
-  const reorderBuffer = createReorderBuffer(emitPunch);
+  const isDuplicate = createDuplicateFilter();
 
   let isLinked = false;
   let state: PhoneSessionState = { status: 'idle', count: 0, isAssistEnabled: false };
@@ -98,7 +98,7 @@ export function createWatchLink({ bridge, clock, saveSession }: WatchLinkOptions
     const message = decodeWatchMessage(text);
     switch (message?.type) {
       case 'assist':
-        if (isAssisting()) reorderBuffer.add(message);
+        if (isAssisting() && !isDuplicate(message)) emitPunch(message);
         break;
       case 'clockResponse':
         if (clockSync.addResponse(message, getTimeMs())) sendClockRequest();
@@ -122,7 +122,6 @@ export function createWatchLink({ bridge, clock, saveSession }: WatchLinkOptions
     if (hasStatusChanged || hasAssistChanged) {
       // The phone's monotonic clock stops while it sleeps, which invalidates an earlier offset.
       clockSync.reset();
-      reorderBuffer.reset();
       restartHeartbeat();
     } else if (hasCountChanged) {
       sendState();
@@ -135,7 +134,6 @@ export function createWatchLink({ bridge, clock, saveSession }: WatchLinkOptions
     return () => {
       unsubscribeFromMessages();
       unsubscribeFromLink();
-      reorderBuffer.reset();
       setLinked(false);
     };
   }

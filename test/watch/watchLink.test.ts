@@ -1,0 +1,220 @@
+import { createFakeWatchBridge } from '@/dev/fakes/watchBridge';
+import { createClockSync } from '@/lib/watch/clockSync';
+import { createWatchLink } from '@/lib/watch/watchLink';
+
+import phoneSessionVectors from './vectors/phoneSession.json';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+function startLink({ isLinked = true } = {}) {
+  const clock = { getMonotonicMs: () => performance.now() };
+  const watch = createFakeWatchBridge({ clock, isLinked, clockOffsetMs: 300_000 });
+  const link = createWatchLink({ bridge: watch, clock, saveSession: jest.fn() });
+  const commands = [];
+  const punches = [];
+  link.subscribeToCommands((command) => commands.push(command));
+  link.subscribeToPunches((punch) => punches.push(punch));
+  return {
+    watch,
+    link,
+    commands,
+    punches,
+    stop: link.start(),
+    /** Publishes 100 ms later, so that each state has its own time. */
+    publish(status, count = 0) {
+      jest.advanceTimersByTime(100);
+      link.publishSessionState({ status, count, isAssistEnabled: true });
+    },
+    getStates: () => watch.receivedMessages.filter((message) => message.type === 'sessionState'),
+  };
+}
+
+function createCommandText(command, phoneTimeMs = performance.now()) {
+  return JSON.stringify({ version: 1, type: 'command', command, phoneTimeMs });
+}
+
+describe('link state', () => {
+  test('listeners hear each change once', () => {
+    const { watch, link } = startLink({ isLinked: false });
+    const listener = jest.fn();
+    link.subscribeToLink(listener);
+
+    [true, true, false].forEach(watch.setLinked);
+
+    expect(listener.mock.calls).toEqual([[true], [false]]);
+  });
+
+  test('a watch that links during a session gets the current count', () => {
+    const { watch, publish, getStates } = startLink({ isLinked: false });
+    publish('active', 12);
+
+    watch.setLinked(true);
+
+    expect(getStates()).toMatchObject([{ status: 'active', count: 12 }]);
+  });
+
+  test('a phone app that starts tells the watch that no session runs', () => {
+    expect(startLink().getStates()).toMatchObject([{ status: 'idle' }]);
+  });
+});
+
+describe('session state', () => {
+  test('only a change is sent', () => {
+    const { publish, getStates } = startLink();
+
+    [1, 1, 2].forEach((count) => publish('active', count));
+
+    expect(getStates().map(({ count }) => count)).toEqual([0, 1, 2]);
+  });
+
+  test('a paused session is repeated every 2 s', () => {
+    const { publish, getStates } = startLink();
+    publish('paused');
+
+    jest.advanceTimersByTime(6_000);
+
+    expect(getStates().filter(({ status }) => status === 'paused')).toHaveLength(4);
+  });
+
+  test('no timer runs after the session', () => {
+    const { publish } = startLink();
+
+    ['active', 'idle'].forEach((status) => publish(status));
+
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
+  test('no timer runs after the link stops', () => {
+    const { publish, stop } = startLink();
+    publish('active');
+
+    stop();
+
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
+  test('it has the fields that the watch vectors decode', () => {
+    const vectorMessage = phoneSessionVectors[0].steps[0].message;
+
+    const [state] = startLink().getStates();
+
+    expect(Object.keys(state).sort()).toEqual(Object.keys(vectorMessage).sort());
+  });
+});
+
+describe('commands', () => {
+  test('Pause, Resume and End arrive', () => {
+    const { watch, publish, commands } = startLink();
+
+    publish('active');
+    watch.emitCommand('pause');
+    publish('paused');
+    watch.emitCommand('resume');
+    publish('active');
+    watch.emitCommand('end');
+
+    expect(commands).toEqual(['pause', 'resume', 'end']);
+  });
+
+  test('a duplicate is dropped', () => {
+    const { watch, publish, commands } = startLink();
+    publish('active');
+
+    ['end', 'end'].forEach(watch.emitCommand);
+
+    expect(commands).toEqual(['end']);
+  });
+
+  test('a Pause that arrives after the next resumption is dropped', () => {
+    const { watch, publish, commands } = startLink();
+    publish('active');
+    const text = createCommandText('pause');
+    ['paused', 'active'].forEach((status) => publish(status));
+
+    watch.emitMessage(text);
+
+    expect(commands).toEqual([]);
+  });
+
+  test('an End that was pressed just before a pause arrives', () => {
+    const { watch, publish, commands } = startLink();
+    publish('active');
+    const text = createCommandText('end');
+    publish('paused');
+
+    watch.emitMessage(text);
+
+    expect(commands).toEqual(['end']);
+  });
+
+  test('an End from the previous session is dropped', () => {
+    const { watch, publish, commands } = startLink();
+    publish('active');
+    const text = createCommandText('end');
+    ['idle', 'active'].forEach((status) => publish(status));
+
+    watch.emitMessage(text);
+
+    expect(commands).toEqual([]);
+  });
+
+  test('a command that is more than 5 s late is dropped', () => {
+    const { watch, publish, commands } = startLink();
+    publish('active');
+    const text = createCommandText('end');
+    jest.advanceTimersByTime(5_001);
+
+    watch.emitMessage(text);
+
+    expect(commands).toEqual([]);
+  });
+});
+
+describe('punch times', () => {
+  test('a delayed punch has the phone time at which it was thrown', () => {
+    const { watch, publish, punches } = startLink();
+    publish('active');
+    const timeMs = performance.now();
+    const text = watch.createAssistMessage('R');
+    jest.advanceTimersByTime(700);
+
+    [text, text].forEach(watch.emitMessage);
+
+    expect(punches).toEqual([{ side: 'R', timeMs }]);
+  });
+
+  test('a lost clock request is made up for at the next heartbeat', () => {
+    const { watch, publish, punches } = startLink();
+    watch.dropNextMessage('clockRequest');
+    publish('active');
+
+    watch.emitPunch('R');
+    jest.advanceTimersByTime(2_000);
+    watch.emitPunch('L');
+
+    expect(punches).toMatchObject([{ side: 'L' }]);
+  });
+
+  test('the fastest round trip sets the offset', () => {
+    const clockSync = createClockSync();
+
+    // The watch is 5,000 ms ahead. The slow round trips lose all their time in one direction.
+    clockSync.addResponse({ phoneTimeMs: 0, t: 5_600 }, 600);
+    clockSync.addResponse({ phoneTimeMs: 1_000, t: 6_020 }, 1_040);
+    clockSync.addResponse({ phoneTimeMs: 2_000, t: 7_000 }, 2_400);
+
+    expect(clockSync.convertToPhoneTime(8_000)).toBe(3_000);
+  });
+
+  test('the offset follows an adjustment of the watch clock within five round trips', () => {
+    const clockSync = createClockSync();
+    clockSync.addResponse({ phoneTimeMs: 0, t: 5_000 }, 0);
+
+    for (const phoneTimeMs of [100, 200, 300, 400, 500]) {
+      clockSync.addResponse({ phoneTimeMs, t: phoneTimeMs + 9_020 }, phoneTimeMs + 40);
+    }
+
+    expect(clockSync.convertToPhoneTime(10_000)).toBe(1_000);
+  });
+});
