@@ -8,7 +8,7 @@ async function openCamera({ app, page }, scenario) {
   await page.clock.install();
   await app.open(scenario);
   await app.expectText(app.t('practice.start'));
-  await page.clock.pauseAt((await page.evaluate(Date.now)) + 60_000);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
   await app.pressButton(app.t('practice.start'));
 
   return async (durationMs, name, expectedText) => {
