@@ -4,7 +4,7 @@ import type { Camera, CameraPreviewProps } from '@/services/camera';
 import type { Recording } from '../recordings/recordings';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { type ReactElement, useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 const POLL_INTERVAL_MS = 16;
 const HELD_FRAME_INTERVAL_MS = 33;
@@ -56,18 +56,20 @@ export function createReplayPreview(
     }, [isActive, player]);
 
     return (
-      <VideoView
-        player={player}
-        contentFit="cover"
-        nativeControls={false}
-        surfaceType="textureView"
-        style={[styles.video, facing === 'front' && styles.mirrored]}
-      />
+      <View style={[styles.fill, facing === 'front' && styles.mirrored]}>
+        <VideoView
+          player={player}
+          contentFit="cover"
+          nativeControls={false}
+          surfaceType="textureView"
+          style={styles.fill}
+        />
+      </View>
     );
   };
 }
 
 const styles = StyleSheet.create({
-  video: { width: '100%', height: '100%' },
+  fill: { width: '100%', height: '100%' },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

@@ -6,7 +6,7 @@ export const session = {
     placementGuide: 'Placement guide',
     holdProgress: 'Starting pose held',
     instructions: {
-      enterView: { title: 'Step into view', detail: 'Stand 2–3 m from the phone' },
+      enterView: { title: 'Step into view', detail: 'Stand 2–3 metres away' },
       stepBack: { title: 'Step back', detail: 'You are too close' },
       comeCloser: { title: 'Come closer', detail: 'You are too far away' },
       showWrists: { title: 'Show your hands', detail: 'Keep both in the picture' },
@@ -37,8 +37,8 @@ export const session = {
     },
     hints: {
       firstPunch: 'Punch right',
-      resting: 'Fist out to go on',
-      returnToView: 'Step back into view',
+      resting: 'Put a fist out\nto continue',
+      returnToView: 'Step back\ninto view',
     },
     watch: { linked: 'Linked', notLinked: 'Not linked', label: 'Watch: %{state}' },
   },

@@ -17,10 +17,16 @@ export function ChecklistTile({ label, isMet, unmetIcon }: Props): ReactElement 
     <View
       accessible
       aria-label={t(`session.setup.checklist.${isMet ? 'met' : 'unmet'}`, { item: label })}
-      style={[styles.tile, { backgroundColor: colors.videoPanel }]}
+      style={[
+        styles.tile,
+        {
+          backgroundColor: colors.videoPanel,
+          borderColor: isMet ? colors.signalGreen : colors.onBackgroundDivider,
+        },
+      ]}
     >
       <IconBadge
-        size={48}
+        size={56}
         icon={isMet ? 'check' : unmetIcon}
         fill={isMet ? 'signalGreen' : 'onBackgroundFill'}
         color={isMet ? 'black' : 'signalAmber'}
@@ -33,5 +39,11 @@ export function ChecklistTile({ label, isMet, unmetIcon }: Props): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, gap: SPACING.sm, paddingVertical: SPACING.md, borderRadius: RADIUS.card },
+  tile: {
+    flex: 1,
+    gap: SPACING.sm,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.card,
+    borderWidth: 1.5,
+  },
 });
