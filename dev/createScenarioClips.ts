@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { systemClock } from '@/services/device/clock';
 import type { Services } from '@/services/types';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { getSampleClip, RECORDED_CLIP } from './clips/sampleClips';
 import { createFakeClipRecorder } from './fakes/clipRecorder';
@@ -41,7 +41,10 @@ export function createScenarioClips(
     recordedFile: RECORDED_CLIP.file,
   });
 
-  const clips = [...(records?.clips ?? [])].reverse().map((clip, index) => {
+  const newestFirst = [...(records?.clips ?? [])].sort(
+    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
+  const clips = newestFirst.map((clip, index) => {
     const { file, ...timing } = getSampleClip(index);
     clipStorage.files.set(clip.fileUri, file);
     return { ...clip, ...timing };

@@ -10,10 +10,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useLocalization } from '@/hooks/useLocalization';
-import { describeClip, formatClipTime, formatSeconds, getClipName } from '@/lib/clips/clipText';
+import { describeClip, formatSeconds, getClipName } from '@/lib/clips/clipText';
 import type { Clip } from '@/lib/history/types';
-import { useAppSelector } from '@/store/hooks';
-import { selectSessionById } from '@/store/sessions';
 
 type Props = {
   clip: Clip;
@@ -26,21 +24,19 @@ type Props = {
 
 function ClipDetails({ clip, hasFile }: { clip: Clip; hasFile: boolean }): ReactElement {
   const localization = useLocalization();
-  const { t } = localization;
-  const count = useAppSelector(
-    (state) => selectSessionById(state, clip.sessionId)?.correctedCount ?? 0,
-  );
+  const { t, formatDate } = localization;
+  const createdAt = new Date(clip.createdAt);
   return (
     <View style={styles.details}>
       <Text variant="bodyStrong" numberOfLines={2}>
         {getClipName(clip, localization)}
       </Text>
       <Text variant="caption" color="textMuted">
-        {formatClipTime(clip, localization)}
+        {formatDate(createdAt, 'medium')}
       </Text>
       {hasFile ? (
         <Text variant="caption" color="textMuted">
-          {`${formatSeconds(clip.durationMs, localization)} · ${t('common.punches', { count })}`}
+          {`${formatDate(createdAt, 'time')} · ${formatSeconds(clip.durationMs, localization)}`}
         </Text>
       ) : (
         <Text variant="caption" color="warning" weight="700">

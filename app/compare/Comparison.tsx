@@ -34,8 +34,6 @@ export function Comparison({ leftClip, rightClip, onRetry }: Props): ReactElemen
     return <PlaybackFailure clip={tracks[failedTrackIndex]!.clip} onRetry={onRetry} />;
   }
 
-  const alignment = canAlignOnPunch([leftClip, rightClip]) ? 'aligned' : 'unaligned';
-
   return (
     <>
       <View style={[styles.row, styles.videos]}>
@@ -46,7 +44,7 @@ export function Comparison({ leftClip, rightClip, onRetry }: Props): ReactElemen
       <View style={styles.row}>
         {tracks.map(({ side, clip }) => (
           <View key={side} style={styles.column}>
-            <Text variant="bodyStrong" color="white" numberOfLines={2} style={styles.caption}>
+            <Text variant="bodyStrong" color="white" numberOfLines={1} style={styles.caption}>
               {getClipName(clip, localization)}
             </Text>
             <Text variant="caption" color="onBackgroundMuted" style={styles.caption}>
@@ -66,9 +64,11 @@ export function Comparison({ leftClip, rightClip, onRetry }: Props): ReactElemen
         ))}
       </View>
       <View style={styles.note}>
-        <Text variant="caption" color="onBackgroundMuted" align="center">
-          {t(`clips.compare.${alignment}`)}
-        </Text>
+        {!canAlignOnPunch([leftClip, rightClip]) && (
+          <Text variant="caption" color="onBackgroundMuted" align="center">
+            {t('clips.compare.unaligned')}
+          </Text>
+        )}
       </View>
       <PlaybackControls playback={playback} />
     </>
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
   column: { flex: 1 },
   // The videos take the free height first. Past this maximum, the crop would cut off the arms.
-  videos: { flexGrow: 100, minHeight: 180, maxHeight: 400 },
+  videos: { flexGrow: 100, minHeight: 180, maxHeight: 380 },
   caption: { paddingHorizontal: SPACING.xs },
   note: { flexGrow: 1 },
 });

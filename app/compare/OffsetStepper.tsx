@@ -32,6 +32,7 @@ export function OffsetStepper({ side, offsetMs, onChange }: Props): ReactElement
         color={offsetMs === 0 ? 'white' : 'gold'}
         align="center"
         isNumeric
+        maxFontSizeMultiplier={1.5}
         aria-live="polite"
         style={styles.value}
       >

@@ -19,8 +19,9 @@ export function useClipRecording(counter: CounterRunner, sessionId: string): voi
     const unsubscribeFromEvents = counter.subscribeToEvents((event) => {
       if (event.type === 'punch') controller.countPunch(event.timeMs);
     });
-    const unsubscribeFromView = counter.subscribeToView(({ status }) => {
-      if (status === 'armed') controller.start();
+    const unsubscribeFromView = counter.subscribeToView(({ status, isResting }) => {
+      // A session that resumes before its first punch rests until the camera sees a fist out.
+      if (status === 'armed' && !isResting) controller.start();
       if (status === 'paused' || status === 'ended') controller.interrupt();
     });
     return () => {

@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xxl,
+    paddingBottom: SPACING.xs,
   },
   speedButton: {
     width: SIDE_BUTTON_SIZE,

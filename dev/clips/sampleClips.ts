@@ -20,10 +20,10 @@ function createSampleClip(
   return { file, ...timing };
 }
 
-/** What the fake recorder writes. */
+/** What the fake recorder writes: the `steady` recording, from arming to the fourth punch. */
 export const RECORDED_CLIP = createSampleClip(require('./woman.mp4'), require('./woman.jpg'), {
-  durationMs: 3100,
-  firstPunchOffsetMs: 1325,
+  durationMs: 3200,
+  firstPunchOffsetMs: 1425,
 });
 
 const SAMPLE_CLIPS = [

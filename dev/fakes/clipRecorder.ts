@@ -38,15 +38,15 @@ export function createFakeClipRecorder({
 
       const startedAtMs = clock.getMonotonicMs();
       let stop!: () => void;
-      const stopped = new Promise<void>((resolve, reject) => {
-        stop = resolve;
+      const stopped = new Promise<number>((resolve, reject) => {
+        stop = () => resolve(clock.getMonotonicMs());
         recorder.failRecording = () => reject(new Error('The fake recording was interrupted.'));
       });
       const limitTimer = setTimeout(stop, maxDurationMs);
 
       async function finishFile(): Promise<{ durationMs: number }> {
-        await stopped.finally(() => clearTimeout(limitTimer));
-        const elapsedMs = Math.round(clock.getMonotonicMs() - startedAtMs);
+        const stoppedAtMs = await stopped.finally(() => clearTimeout(limitTimer));
+        const elapsedMs = Math.round(stoppedAtMs - startedAtMs);
         await waitForDelay(recorder.finishDelayMs);
         if (recorder.fault === 'finish') throw new Error('The fake recorder failed to finish.');
         clipStorage.writeFile(fileUri, recordedFile);

@@ -53,8 +53,7 @@ export const clips = {
   },
   compare: {
     title: 'Compare',
-    aligned: 'Lined up on the first punch',
-    unaligned: 'Lined up on the start of each clip',
+    unaligned: 'A clip shows no punch, so both play from the start.',
     earlier: { left: 'Left clip earlier', right: 'Right clip earlier' },
     later: { left: 'Left clip later', right: 'Right clip later' },
   },

@@ -52,8 +52,7 @@ export const clips: typeof english = {
   },
   compare: {
     title: '比較',
-    aligned: '1本目の突きでそろえています',
-    unaligned: 'クリップの先頭でそろえています',
+    unaligned: '突きのないクリップがあるため、先頭でそろえています。',
     earlier: { left: '左のクリップを早める', right: '右のクリップを早める' },
     later: { left: '左のクリップを遅らせる', right: '右のクリップを遅らせる' },
   },
