@@ -29,7 +29,9 @@ function closeGap(session: SessionState, timeMs: number): SessionState {
   if (!gap || !isTrackingLost(session)) return session;
   // The timer opens a gap for frames that are delayed, and their capture times then disprove it.
   const earlierGaps = session.recentGaps.slice(0, -1);
-  if (timeMs - gap.startMs <= TRACKING_TIMEOUT_MS) return { ...session, recentGaps: earlierGaps };
+  const isDisproved = timeMs - gap.startMs <= TRACKING_TIMEOUT_MS;
+  const isBridged = session.recentPunches.some((punch) => punch.timeMs > gap.startMs);
+  if (isDisproved && !isBridged) return { ...session, recentGaps: earlierGaps };
   return {
     ...session,
     isSynchronized: false,

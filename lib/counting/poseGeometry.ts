@@ -38,8 +38,8 @@ function isFiniteLandmark(landmark: Landmark | undefined): boolean {
 export function getMeasurablePose({ pose }: PoseFrame): Pose | null {
   const isMeasurable =
     pose &&
-    JOINTS.every((joint) => isFiniteLandmark(pose.left[joint])) &&
-    JOINTS.every((joint) => isFiniteLandmark(pose.right[joint])) &&
+    JOINTS.every((joint) => isFiniteLandmark(pose.left?.[joint])) &&
+    JOINTS.every((joint) => isFiniteLandmark(pose.right?.[joint])) &&
     isVisible(pose.left.shoulder) &&
     isVisible(pose.right.shoulder) &&
     pose.worldShoulderWidth > 0 &&

@@ -12,7 +12,7 @@ export const ROI_SMOOTHING_MS = 100;
 /** A doubtful lock spends one frame on a search of the whole picture at this interval. */
 export const PROBE_INTERVAL_MS = 1000;
 /** Wrist travel, as a fraction of the ROI side, that shows the subject is moving its arms. */
-export const MIN_WRIST_TRAVEL = 0.08;
+export const MIN_WRIST_TRAVEL = 0.04;
 /** A subject less prominent than this is too small or too far aside to be trusted as the user. */
 export const MIN_TRUSTED_PROMINENCE = 0.7;
 /** Distance between ROI centres, as a fraction of the smaller side, that separates two subjects. */

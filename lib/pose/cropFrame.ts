@@ -6,8 +6,18 @@ import type { PixelBuffer, Roi, Size } from './types';
 /** Memory that every crop reuses. */
 export type CropBuffers = {
   tensor: Float32Array<ArrayBuffer>;
-  /** Source offset of each tensor column. Hermes indexes an array faster than a typed array. */
+  /** Hermes indexes an array faster than a typed array. */
   columnOffsets: number[];
+  rowOffsets: number[];
+};
+
+/** The tensor's rows, or its columns, that lie inside the frame. */
+type Axis = {
+  /** The first `count` entries hold the buffer offset of each. */
+  sourceOffsets: number[];
+  count: number;
+  tensorStart: number;
+  tensorStep: number;
 };
 
 /** The upright pixel (x, y) has the buffer index `origin + x * xStep + y * yStep`. */
@@ -20,6 +30,7 @@ export function createCropBuffers(): CropBuffers {
   return {
     tensor: new Float32Array(INPUT_SIZE * INPUT_SIZE * INPUT_CHANNEL_COUNT),
     columnOffsets: Array.from({ length: INPUT_SIZE }, () => 0),
+    rowOffsets: Array.from({ length: INPUT_SIZE }, () => 0),
   };
 }
 
@@ -43,18 +54,33 @@ function getPixelLayout(buffer: PixelBuffer): PixelLayout {
   return { origin: origin + (getUprightSize(buffer).width - 1) * xStep, xStep: -xStep, yStep };
 }
 
-/** The frame coordinate that is nearest to tensor row or column `index`. */
-function getSourceCoordinate(index: number, roiCenter: number, roiSize: number): number {
+/** Maps each tensor row or column to the nearest one of the frame, which is `frameLength` long. */
+function mapAxis(
+  range: { center: number; size: number; frameLength: number },
+  steps: { sourceStep: number; tensorStep: number },
+  sourceOffsets: number[],
+): Axis {
   'worklet';
-  return Math.floor(roiCenter + ((index + 0.5) / INPUT_SIZE - 0.5) * roiSize);
+  const { center, size, frameLength } = range;
+  const { sourceStep, tensorStep } = steps;
+  let tensorStart = 0;
+  let count = 0;
+  for (let index = 0; index < INPUT_SIZE; index++) {
+    const coordinate = Math.floor(center + ((index + 0.5) / INPUT_SIZE - 0.5) * size);
+    if (coordinate < 0) tensorStart += tensorStep;
+    else if (coordinate < frameLength) sourceOffsets[count++] = coordinate * sourceStep;
+  }
+  return { sourceOffsets, count, tensorStart, tensorStep };
 }
 
-/** Fills the tensor with the ROI as upright, unmirrored RGB in 0..1, black outside the frame. */
-export function cropFrame(buffer: PixelBuffer, roi: Roi, cropBuffers: CropBuffers): void {
+function copyPixels(
+  buffer: PixelBuffer,
+  origin: number,
+  outer: Axis,
+  inner: Axis,
+  tensor: Float32Array,
+): void {
   'worklet';
-  const { tensor, columnOffsets } = cropBuffers;
-  const { width, height } = getUprightSize(buffer);
-  const { origin, xStep, yStep } = getPixelLayout(buffer);
   const pixelCount = Math.floor(buffer.pixels.byteLength / BYTES_PER_PIXEL);
   const pixels = new Int32Array(buffer.pixels, 0, pixelCount);
   // Phones are little-endian, so a pixel's first byte is its lowest.
@@ -65,26 +91,40 @@ export function cropFrame(buffer: PixelBuffer, roi: Roi, cropBuffers: CropBuffer
   const redScale = 1 / redMask;
   const greenScale = 1 / greenMask;
   const blueScale = 1 / blueMask;
+  const { sourceOffsets, count, tensorStep } = inner;
 
-  let firstColumn = 0;
-  let columnCount = 0;
-  for (let column = 0; column < INPUT_SIZE; column++) {
-    const x = getSourceCoordinate(column, roi.centerX, roi.size);
-    if (x < 0) firstColumn++;
-    else if (x < width) columnOffsets[columnCount++] = x * xStep;
-  }
-
-  tensor.fill(0);
-  for (let row = 0; row < INPUT_SIZE; row++) {
-    const y = getSourceCoordinate(row, roi.centerY, roi.size);
-    if (y < 0 || y >= height) continue;
-    const rowOffset = origin + y * yStep;
-    let tensorIndex = (row * INPUT_SIZE + firstColumn) * INPUT_CHANNEL_COUNT;
-    for (let column = 0; column < columnCount; column++) {
-      const pixel = pixels[rowOffset + columnOffsets[column]!]!;
-      tensor[tensorIndex++] = (pixel & redMask) * redScale;
-      tensor[tensorIndex++] = (pixel & greenMask) * greenScale;
-      tensor[tensorIndex++] = (pixel & blueMask) * blueScale;
+  for (let outerIndex = 0; outerIndex < outer.count; outerIndex++) {
+    const lineOffset = origin + outer.sourceOffsets[outerIndex]!;
+    let tensorIndex = outer.tensorStart + outerIndex * outer.tensorStep + inner.tensorStart;
+    for (let index = 0; index < count; index++) {
+      const pixel = pixels[lineOffset + sourceOffsets[index]!]!;
+      tensor[tensorIndex] = (pixel & redMask) * redScale;
+      tensor[tensorIndex + 1] = (pixel & greenMask) * greenScale;
+      tensor[tensorIndex + 2] = (pixel & blueMask) * blueScale;
+      tensorIndex += tensorStep;
     }
   }
+}
+
+/** Fills the tensor with the ROI as upright, unmirrored RGB in 0..1, black outside the frame. */
+export function cropFrame(buffer: PixelBuffer, roi: Roi, cropBuffers: CropBuffers): void {
+  'worklet';
+  const { tensor, columnOffsets, rowOffsets } = cropBuffers;
+  const { width, height } = getUprightSize(buffer);
+  const { origin, xStep, yStep } = getPixelLayout(buffer);
+  const columns = mapAxis(
+    { center: roi.centerX, size: roi.size, frameLength: width },
+    { sourceStep: xStep, tensorStep: INPUT_CHANNEL_COUNT },
+    columnOffsets,
+  );
+  const rows = mapAxis(
+    { center: roi.centerY, size: roi.size, frameLength: height },
+    { sourceStep: yStep, tensorStep: INPUT_CHANNEL_COUNT * INPUT_SIZE },
+    rowOffsets,
+  );
+
+  tensor.fill(0);
+  // The inner loop follows the buffer's own rows, which avoids a cache miss at each pixel.
+  if (Math.abs(xStep) === 1) copyPixels(buffer, origin, rows, columns, tensor);
+  else copyPixels(buffer, origin, columns, rows, tensor);
 }
