@@ -22,11 +22,12 @@ const FIXED_COLORS = {
   signalGreen: '#30D158',
   signalAmber: '#FF9F0A',
   signalRed: '#FF453A',
-  /** The figure in the illustrations. */
+  /** Illustrations. */
   skin: '#EDBE98',
   skinShade: '#CF9870',
   giShade: '#DDDFEB',
   giSeam: '#A9ADC6',
+  mountain: '#9296B8',
 };
 
 const LIGHT_COLORS = {

@@ -23,7 +23,7 @@ export function CameraIllustration(): ReactElement {
           d="M102 132V124Q102 116 110 116H118M202 116H210Q218 116 218 124V132M218 266V274Q218 282 210 282H202M118 282H110Q102 282 102 274V266"
           stroke={colors.cream}
         />
-        <Circle cx={168} cy={166.5} r={10} stroke={colors.gold} />
+        <Circle cx={171.7} cy={170.3} r={10} stroke={colors.gold} />
         <Circle cx={144} cy={186.5} r={8.5} stroke={colors.gold} />
       </G>
 

@@ -16,7 +16,7 @@ export function GoalIllustration(): ReactElement {
       </G>
       <Path
         d="M66 222C100 200 126 166 142 128H178C194 166 220 200 254 222A115 115 0 0 1 66 222Z"
-        fill={colors.indigoDark}
+        fill={colors.mountain}
       />
       <Path
         d="M142 128H178C184 143 192 157 201 170L184 163L173 180L160 165L147 180L136 163L119 170C128 157 136 143 142 128Z"

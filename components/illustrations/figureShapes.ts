@@ -99,13 +99,13 @@ const SIDE_HEAD: FigureShape[] = [
 ];
 
 const FRONT_EXTENDED_ARM: FigureShape[] = [
-  { path: 'M15 43C24 46 33 49 36 57C39 66 35 77 27 82L12 60Z', fill: 'white' },
-  { path: 'M5 69A14 14 0 1 0 33 69A14 14 0 1 0 5 69Z', fill: 'giShade', stroke: 'giSeam' },
+  { path: 'M15 43C26 46 36 50 39 59C42 69 40 80 34 86L14 66Z', fill: 'white' },
+  { path: 'M9 76A15 15 0 1 0 39 76A15 15 0 1 0 9 76Z', fill: 'giSeam' },
   {
-    path: 'M7 64Q7 59 12 59H23Q28 59 28 64V71Q28 76 23 76H21Q20 79 16 79H11Q7 79 7 74Z',
+    path: 'M13 72Q13 67 18 67H29Q34 67 34 72V79Q34 84 29 84H27Q26 87 22 87H17Q13 87 13 82Z',
     fill: 'skin',
   },
-  { path: 'M12.5 64V72M17.7 64V72M23 64V73M8 73H18Q21 73 21 76', stroke: 'skinShade' },
+  { path: 'M18.5 72V80M23.7 72V80M29 72V81M14 81H24Q27 81 27 84', stroke: 'skinShade' },
 ];
 
 const FRONT_CHAMBERED_ARM: FigureShape[] = [

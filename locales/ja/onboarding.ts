@@ -6,8 +6,7 @@ export const onboarding: typeof english = {
   guideTitle: '置き方ガイド',
   placement: {
     title: 'スマホを置く',
-    message:
-      '正面2〜3m、腰より少し低い位置に、やや上向きで置きます。両肩と両手首が映るようにしてください。',
+    message: '正面2〜3m、腰より少し低い位置に、やや上向きで置きます。両肩と両手首を映しましょう。',
     distance: '2〜3m',
     waist: '腰の高さ',
     tilt: 'やや上向き',

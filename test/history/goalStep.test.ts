@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { decrementGoal, incrementGoal } from '@/lib/history/goalStep';
 import { DAILY_GOAL_RANGE } from '@/lib/history/numberInput';
