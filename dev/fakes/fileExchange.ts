@@ -1,6 +1,5 @@
-import { getDocumentAsync } from 'expo-document-picker';
-
 import type { FileExchange } from '@/services/fileExchange';
+import { getDocumentAsync } from 'expo-document-picker';
 
 function downloadFile(fileName: string, url: string): void {
   const link = document.createElement('a');

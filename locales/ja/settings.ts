@@ -14,7 +14,7 @@ export const settings: typeof english = {
     message: '新しい目標は今日から適用されます。過去の日の目標は変わりません。',
   },
   sounds: { title: '効果音', description: '突き1本ごとに音を鳴らす' },
-  voice: { title: '音声', description: '10本ごとに本数を読み上げる' },
+  voice: { title: '音声', description: '10本ごとに読み上げる' },
   camera: { title: '最初に使うカメラ', front: '前面', rear: '背面' },
   placementGuide: '置き方ガイド',
   watch: {
@@ -31,7 +31,7 @@ export const settings: typeof english = {
   backupDescription: '記録の書き出しと読み込み',
   diagnostics: {
     title: '診断ログ',
-    description: 'エラーと稽古の数値をこの端末に記録する',
+    description: 'エラーと稽古の数値を端末に残す',
     footer:
       '診断サービスには接続していないため、何も送信されません。ログに映像や体の位置は含まれず、オフにすると削除されます。',
     empty: 'ログはまだありません',
@@ -41,7 +41,7 @@ export const settings: typeof english = {
   version: 'バージョン',
   reset: {
     title: 'すべてのデータをリセット',
-    question: 'すべてリセットしますか？',
+    question: 'リセットしますか？',
     message:
       'この端末の稽古の記録、称号、クリップ、設定をすべて削除します。元には戻せません。記録を残すには、先にバックアップを書き出してください。',
     confirm: 'すべて削除',
@@ -49,11 +49,11 @@ export const settings: typeof english = {
       '一部のデータを削除できませんでした。Senbonを再起動し、設定からもう一度リセットしてください。',
   },
   notices: {
-    title: 'オープンソースライセンス',
-    introduction: 'Senbonは次のソフトウェアを利用しています。項目を選ぶとライセンスを読めます。',
+    title: 'ライセンス',
+    introduction: 'Senbonは次のオープンソースを利用しています。項目を選ぶとライセンスを読めます。',
   },
   privacy: {
-    title: 'プライバシーと注意事項',
+    title: 'プライバシーと注意',
     heading: '稽古の記録はこの端末の中に',
     summary: 'アカウントも広告も追跡もありません。Senbonは通信なしで動きます。',
     privacyHeading: 'プライバシー',

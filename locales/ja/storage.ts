@@ -13,7 +13,7 @@ export const storage: typeof english = {
     punches: '累計の本数',
     titles: '称号',
     exportTitle: 'コピーを保存',
-    exportDescription: '稽古の記録、称号、過去の目標を1つのファイルにまとめます',
+    exportDescription: '記録・称号・目標を1つのファイルに',
     clipsExcluded: 'クリップは含まれません。',
     export: 'バックアップを書き出す',
     exported: 'ファイルを作成しました。保存や送信をしなかった場合は、もう一度書き出してください。',
@@ -38,8 +38,8 @@ export const storage: typeof english = {
   imported: {
     title: '読み込みました',
     added: {
-      one: '%{count}回の稽古をカレンダーに追加しました。',
-      other: '%{count}回の稽古をカレンダーに追加しました。',
+      one: '%{count}回の稽古を追加しました。',
+      other: '%{count}回の稽古を追加しました。',
     },
     noneAdded: 'このバックアップの内容は、すべて記録に入っています。',
     unsavedTitle: 'まだ保存されていません',
@@ -65,7 +65,7 @@ export const storage: typeof english = {
   },
   recovery: {
     unreadable: {
-      title: '記録を開けませんでした',
+      title: '記録を開けません',
       message:
         '端末のストレージから読み出せませんでした。記録は変更していません。もう一度試しても開けないときは、端末を再起動してください。',
     },
@@ -80,7 +80,7 @@ export const storage: typeof english = {
         '記録は新しいバージョンのアプリで保存されています。記録は変更していません。Senbonを更新すると開けます。',
     },
     continue: '読み取れる記録だけで続ける',
-    continueQuestion: '一部の記録を除いて続けますか？',
+    continueQuestion: 'このまま続けますか？',
     continueMessage:
       '読み取れない記録は退避され、カレンダーや累計には含まれなくなります。生データとしてこの端末に残ります。',
     continueConfirm: '退避して続ける',
@@ -88,7 +88,7 @@ export const storage: typeof english = {
   writeFailure: {
     title: '保存できていません',
     repeatedTitle: 'まだ保存できません',
-    message: 'Senbonを終了せず、空き容量を増やして再試行してください。',
+    message: 'アプリを終了せず、空き容量を増やしてください。',
     retry: '再試行',
   },
 };

@@ -5,9 +5,9 @@ import path from 'node:path';
 import { dependencies } from '@/package.json';
 
 import { REPOSITORY_DIRECTORY, runCommand } from '../commandLine';
+import { readEmbeddedNotices, readPackageNotice, type SourceNotice } from './readNotices';
 import { runExpoProgram, withTemporaryDirectory } from '../native/expoCommand';
 import { readExportedBundle } from '../native/exportedBundle';
-import { readEmbeddedNotices, readPackageNotice, type SourceNotice } from './readNotices';
 
 const OUTPUT_PATH = 'app/notices/notices.json';
 /** Matches up to the innermost package of a source path. */

@@ -11,6 +11,16 @@ type PackageManifest = { name: string; license?: string; author?: string | { nam
 /** Packages whose manifest has no `license` field, with the licence that their files state. */
 const UNDECLARED_LICENSES: Record<string, string> = { 'react-native-confetti-cannon': 'MIT' };
 
+const META_COPYRIGHT = 'Copyright (c) Meta Platforms, Inc. and affiliates.';
+const GOOGLE_COPYRIGHT = 'Copyright Google LLC';
+
+/** Holders of the packages that name none in a licence file or `author`, by package name prefix. */
+const UNDECLARED_COPYRIGHTS = {
+  '@mediapipe/': GOOGLE_COPYRIGHT,
+  '@react-native/': META_COPYRIGHT,
+  'metro-': META_COPYRIGHT,
+};
+
 function readLicenseFile(...pathSegments: string[]): ParsedLicense {
   return parseLicenseFile(
     readFileSync(path.resolve(REPOSITORY_DIRECTORY, ...pathSegments), 'utf8'),
@@ -22,7 +32,9 @@ function readStandardLicense(license: string): ParsedLicense {
   return readLicenseFile(__dirname, 'licenses', `${license}.txt`);
 }
 
-function getAuthorCopyright({ author }: PackageManifest): string {
+function getManifestCopyright({ name, author }: PackageManifest): string {
+  const entry = Object.entries(UNDECLARED_COPYRIGHTS).find(([prefix]) => name.startsWith(prefix));
+  if (entry) return entry[1];
   const authorName = typeof author === 'object' ? author.name : author?.replace(/\s*[<(].*/, '');
   return authorName ? `Copyright ${authorName}` : '';
 }
@@ -38,7 +50,7 @@ export function readPackageNotice(packageDirectory: string): SourceNotice {
   const { copyright, text } = fileName
     ? readLicenseFile(packageDirectory, fileName)
     : readStandardLicense(license);
-  return { name, license, copyright: copyright || getAuthorCopyright(manifest), text };
+  return { name, license, copyright: copyright || getManifestCopyright(manifest), text };
 }
 
 function createStandardNotice(name: string, license: string, copyright: string): SourceNotice {
@@ -48,7 +60,7 @@ function createStandardNotice(name: string, license: string, copyright: string):
 /** Work that ships inside a package or a native dependency, under its own notice. */
 export function readEmbeddedNotices(): SourceNotice[] {
   return [
-    createStandardNotice('BlazePose model', 'Apache-2.0', 'Copyright Google LLC'),
+    createStandardNotice('BlazePose model', 'Apache-2.0', GOOGLE_COPYRIGHT),
     createStandardNotice(
       'TensorFlow Lite and LiteRT',
       'Apache-2.0',
@@ -60,6 +72,6 @@ export function readEmbeddedNotices(): SourceNotice[] {
       ...readLicenseFile('node_modules/@expo-google-fonts/inter/LICENSE_FONT'),
     },
     createStandardNotice('Feather icons', 'MIT', 'Copyright (c) Cole Bemis'),
-    createStandardNotice('Hermes', 'MIT', 'Copyright (c) Meta Platforms, Inc. and affiliates.'),
+    createStandardNotice('Hermes', 'MIT', META_COPYRIGHT),
   ];
 }

@@ -28,6 +28,11 @@ test('a user reads and changes the settings', async ({ app, page }) => {
   await app.capture('settings-reset');
   await app.pressButton(t('common.cancel'));
   await scrollToText(page, t('settings.groups.about'));
+  const resetRow = await page
+    .getByRole('button', { name: t('settings.reset.title') })
+    .boundingBox();
+  const tabBar = await page.getByRole('tablist').boundingBox();
+  expect(resetRow.y + resetRow.height).toBeLessThan(tabBar.y);
   await app.capture('settings-end');
 });
 

@@ -1,6 +1,5 @@
-import { readFile } from 'node:fs/promises';
-
 import { expect } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 
 import { test } from './support/test';
 
@@ -67,6 +66,18 @@ test('the banner of a failed write leaves the tabs usable', async ({ app, page }
   await app.pressButton(t('storage.writeFailure.retry'));
   await app.expectText(t('storage.writeFailure.repeatedTitle'));
   await app.capture('write-failure');
+});
+
+test('the banner of a failed write leaves a live session usable', async ({ app, page }) => {
+  const { t } = app;
+  await app.open({ history: 'empty', storage: 'unwritable' });
+  await app.pressButton(t('practice.start'));
+  await app.expectText(t('storage.writeFailure.title'));
+  await app.capture('write-failure-live');
+
+  await app.pressButton(t('session.live.end'));
+  await expect(page.getByRole('button', { name: t('summary.discard.action') })).toBeVisible();
+  await app.capture('write-failure-summary');
 });
 
 test('unreadable storage opens once it responds', async ({ app, page }) => {

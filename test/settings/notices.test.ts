@@ -18,8 +18,10 @@ test.each([
   expect(licenseTexts[textIndex]).toContain(expectedText);
 });
 
-test('every notice refers to a licence text', () => {
-  expect(notices.filter(({ textIndex }) => !licenseTexts[textIndex])).toEqual([]);
+test('every notice has a copyright holder and a licence text', () => {
+  expect(
+    notices.filter(({ copyright, textIndex }) => !copyright || !licenseTexts[textIndex]),
+  ).toEqual([]);
 });
 
 test('licence files that differ in holder, title and line breaks share one text', () => {
