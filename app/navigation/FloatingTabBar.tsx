@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,57 +21,74 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Settings: 'settings',
 };
 
+/** Fades scrolled content out behind the bar, so that none of it shows in the gap below. */
+function TabBarBackdrop(): ReactElement {
+  const { backgroundEnd } = useColors();
+  const padding = useScreenPadding();
+  return (
+    <LinearGradient
+      colors={[`${backgroundEnd}00`, backgroundEnd, backgroundEnd]}
+      locations={[0, 0.45, 1]}
+      style={[styles.backdrop, { height: padding.bottomWithTabBar }]}
+    />
+  );
+}
+
 export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const colors = useColors();
   const padding = useScreenPadding();
   const { t } = useLocalization();
 
   return (
-    <View
-      role="tablist"
-      style={[
-        styles.bar,
-        {
-          bottom: padding.bottom,
-          backgroundColor: colors.tabBar,
-          borderColor: colors.onBackgroundDivider,
-          boxShadow: `0 6px 20px -6px ${colors.scrim}`,
-        },
-      ]}
-    >
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabParamList;
-        const label = t(`common.tabs.${name}`);
-        const isSelected = index === state.index;
-        const color = isSelected ? 'white' : 'onBackgroundMuted';
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            label={label}
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
-            style={[styles.tab, isSelected && { backgroundColor: colors.onBackgroundFill }]}
-          >
-            <Icon name={TAB_ICONS[name]} color={color} size={22} />
-            <Text
-              variant="tabLabel"
-              color={color}
-              weight={isSelected ? '700' : '600'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              style={styles.label}
+    <>
+      <TabBarBackdrop />
+      <View
+        role="tablist"
+        style={[
+          styles.bar,
+          {
+            bottom: padding.bottom,
+            backgroundColor: colors.tabBar,
+            borderColor: colors.onBackgroundDivider,
+            boxShadow: `0 6px 20px -6px ${colors.scrim}`,
+          },
+        ]}
+      >
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabParamList;
+          const label = t(`common.tabs.${name}`);
+          const isSelected = index === state.index;
+          const color = isSelected ? 'white' : 'onBackgroundMuted';
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              label={label}
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(name)}
+              style={[styles.tab, isSelected && { backgroundColor: colors.onBackgroundFill }]}
             >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+              <Icon name={TAB_ICONS[name]} color={color} size={22} />
+              <Text
+                variant="tabLabel"
+                color={color}
+                weight={isSelected ? '700' : '600'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={styles.label}
+              >
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: SPACING.md,
