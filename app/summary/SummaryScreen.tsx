@@ -37,6 +37,7 @@ export function SummaryScreen({ navigation }: RootScreenProps<'Summary'>): React
   if (!summary) return <ScreenBackground />;
   const { session, clip, newTitles, day } = summary;
   const isCompact = height < MIN_REGULAR_HEIGHT;
+  const titleCards = newTitles.map((title) => <NewTitleCard key={title.id} title={title} />);
 
   function openCalendar(): void {
     navigation.popTo('Tabs', { screen: 'Calendar', params: { localDate: session.localDate } });
@@ -58,10 +59,10 @@ export function SummaryScreen({ navigation }: RootScreenProps<'Summary'>): React
         />
         <Sheet>
           <ScrollView contentContainerStyle={styles.content}>
+            {/* On a short screen, a title below the overview would be scrolled out of sight. */}
+            {isCompact && titleCards}
             <SessionOverview session={session} clip={clip} />
-            {newTitles.map((title) => (
-              <NewTitleCard key={title.id} title={title} />
-            ))}
+            {!isCompact && titleCards}
           </ScrollView>
           <SummaryActions
             isCompact={isCompact}

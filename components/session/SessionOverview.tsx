@@ -17,19 +17,21 @@ type Props = { session: Session; clip: Clip | null };
 export function SessionOverview({ session, clip }: Props): ReactElement {
   const { t, formatNumber } = useLocalization();
   const punchesPerMinute = getPunchesPerMinute(session);
+  const statistics = [
+    { label: t('summary.duration'), value: formatDuration(session.activeDurationMs) },
+    {
+      label: t('summary.punchesPerMinute'),
+      value: punchesPerMinute === null ? '–' : formatNumber(punchesPerMinute),
+    },
+  ];
+  // Only a camera session has tracking gaps for the watch to bridge.
+  if (session.source === 'camera') {
+    statistics.push({ label: t('summary.fromWatch'), value: formatNumber(session.bridgedCount) });
+  }
 
   return (
     <View style={styles.overview}>
-      <StatisticsRow
-        statistics={[
-          { label: t('summary.duration'), value: formatDuration(session.activeDurationMs) },
-          {
-            label: t('summary.punchesPerMinute'),
-            value: punchesPerMinute === null ? '–' : formatNumber(punchesPerMinute),
-          },
-          { label: t('summary.fromWatch'), value: formatNumber(session.bridgedCount) },
-        ]}
-      />
+      <StatisticsRow statistics={statistics} />
       <View style={styles.row}>
         {clip && <ClipThumbnail clip={clip} style={styles.thumbnail} />}
         <PaceCard session={session} />

@@ -3,7 +3,7 @@ export const summary = {
   goalMet: 'Daily goal met',
   goalProgress: 'Daily goal: %{total} of %{goal}',
   duration: 'Duration',
-  punchesPerMinute: 'Punches/min',
+  punchesPerMinute: 'Punches / min',
   fromWatch: 'From watch',
   pace: {
     title: 'Pace',

@@ -40,6 +40,9 @@ test('calendar, session detail, edit and delete', async ({ app, page }) => {
   await app.pressButton(app.t('common.delete'));
   await app.expectText(app.t('calendar.noSessionsToday'));
   await page.getByText(app.t('calendar.weeks.title')).evaluate((title) => title.scrollIntoView());
+  const chart = await page.getByRole('img').filter({ visible: true }).last().boundingBox();
+  const tabBar = await page.getByRole('tablist').boundingBox();
+  expect(chart.y + chart.height).toBeLessThan(tabBar.y);
   await app.capture('calendar-end');
 });
 
@@ -57,4 +60,16 @@ test('calendar of ten years', async ({ app, page }) => {
   await app.pressButton(app.t('calendar.next.month'));
   await app.pressButton(app.t('calendar.today'));
   await expect(getButtonWith(page, app.t('calendar.chooseMonth'))).toContainText('2027');
+});
+
+test('five digits and a watch session', async ({ app, page }) => {
+  await app.open({ history: 'fiveDigits', watch: 'linked' });
+  await app.openTab('Calendar');
+  await app.runAction('Watch: finish a run');
+  const watchRow = getButtonWith(page, app.t('calendar.sources.watch'));
+  await expect(watchRow).toBeVisible();
+  await app.capture('calendar-five-digits');
+
+  await watchRow.click();
+  await app.capture('session-detail-watch');
 });

@@ -1,6 +1,6 @@
+import { expect } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
-import { expect } from '@playwright/test';
 
 import { test } from './support/test';
 
