@@ -37,7 +37,6 @@ export function SummaryScreen({ navigation }: RootScreenProps<'Summary'>): React
   if (!summary) return <ScreenBackground />;
   const { session, clip, newTitles, day } = summary;
   const isCompact = height < MIN_REGULAR_HEIGHT;
-  const titleCards = newTitles.map((title) => <NewTitleCard key={title.id} title={title} />);
 
   function openCalendar(): void {
     navigation.popTo('Tabs', { screen: 'Calendar', params: { localDate: session.localDate } });
@@ -58,11 +57,11 @@ export function SummaryScreen({ navigation }: RootScreenProps<'Summary'>): React
           isCompact={isCompact}
         />
         <Sheet>
-          <ScrollView contentContainerStyle={styles.content}>
-            {/* On a short screen, a title below the overview would be scrolled out of sight. */}
-            {isCompact && titleCards}
+          <ScrollView contentContainerStyle={[styles.content, isCompact && styles.compactContent]}>
             <SessionOverview session={session} clip={clip} />
-            {!isCompact && titleCards}
+            {newTitles.map((title) => (
+              <NewTitleCard key={title.id} title={title} />
+            ))}
           </ScrollView>
           <SummaryActions
             isCompact={isCompact}
@@ -95,4 +94,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.sm,
     paddingHorizontal: SCREEN_GUTTER,
   },
+  // New titles come first: below the overview they would be outside the visible area.
+  compactContent: { flexDirection: 'column-reverse' },
 });

@@ -1,7 +1,6 @@
 import { expect } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
-
 import { test } from './support/test';
 
 /** Offsets of the big-endian dimensions in a PNG file's IHDR chunk. */
