@@ -1,4 +1,3 @@
-
 import { systemClock } from '@/services/device/clock';
 import type { Services } from '@/services/types';
 import AsyncStorage from '@react-native-async-storage/async-storage';

@@ -54,12 +54,13 @@ export function ClipDialog({ clip, onRename, onDelete, onClose }: Props): ReactE
       onDismiss={onClose}
     >
       <Button icon="edit-2" label={t('clips.options.rename')} onPress={() => setStep('rename')} />
-      {cancelButton}
       <Button
-        variant="destructiveLink"
+        variant="secondary"
+        icon="trash-2"
         label={t('clips.options.delete')}
         onPress={() => setStep('deletion')}
       />
+      <Button variant="link" label={t('common.cancel')} onPress={onClose} />
     </Dialog>
   );
 }

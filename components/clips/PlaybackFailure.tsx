@@ -24,7 +24,7 @@ export function PlaybackFailure({ clip, onRetry }: Props): ReactElement {
       <MessageView
         icon="video-off"
         title={t(`clips.playback.${cause}Title`)}
-        message={`${describeClip(clip, localization)}\n${t(`clips.playback.${cause}Message`)}`}
+        message={`${describeClip(clip, localization)}\n\n${t(`clips.playback.${cause}Message`)}`}
         isOnBackground
       >
         {hasFile && <Button variant="cream" label={t('common.retry')} onPress={onRetry} />}

@@ -11,6 +11,8 @@ import {
 } from './timeline';
 
 const SYNC_INTERVAL_MS = 30;
+/** expo-video does not report the end of a seek, and a player that resumed first would run ahead. */
+const SEEK_WAIT_MS = 150;
 
 /** The part of expo-video's `VideoPlayer` that playback needs. Times are in seconds. */
 export type Player = {
@@ -66,6 +68,7 @@ export function createSyncedPlayback(
   const loadedDurationsMs: (number | null)[] = tracks.map(() => null);
   let timer: ReturnType<typeof setInterval> | undefined;
   let lastSyncMs = 0;
+  let lastSeekMs = 0;
 
   const initialOffsetsMs = tracks.map(() => 0);
   const initialTimeline = getTimeline(initialOffsetsMs);
@@ -102,11 +105,16 @@ export function createSyncedPlayback(
     if (previousRate === 0) player.play();
   }
 
+  function pausePlayers(): void {
+    tracks.forEach((_track, index) => applyRate(0, index));
+  }
+
   function synchronizePlayers(): void {
     const { timeline, speed } = state;
     const nowMs = getMonotonicMs();
     const advanceMs = (nowMs - lastSyncMs) * speed;
     lastSyncMs = nowMs;
+    if (nowMs - lastSeekMs < SEEK_WAIT_MS) return;
     const videoTimesMs = tracks.map(({ player }) => player.currentTime * 1000);
     const positionMs = advancePosition(timeline, videoTimesMs, state.positionMs, advanceMs);
     getRateFactors(timeline, videoTimesMs, positionMs).forEach((factor, index) =>
@@ -124,7 +132,7 @@ export function createSyncedPlayback(
     state = { ...state, ...changes };
     if (!state.isLoaded || !state.isPlaying || state.isScrubbing) {
       stopTimer();
-      tracks.forEach((_track, index) => applyRate(0, index));
+      pausePlayers();
     } else if (timer === undefined) {
       lastSyncMs = getMonotonicMs();
       timer = setInterval(synchronizePlayers, SYNC_INTERVAL_MS);
@@ -136,6 +144,8 @@ export function createSyncedPlayback(
     const { timeline, isLoaded } = state;
     if (!isLoaded) return;
     const positionMs = clampValue(requestedMs, timeline.startMs, timeline.endMs);
+    pausePlayers();
+    lastSeekMs = getMonotonicMs();
     tracks.forEach(({ player }, index) => {
       player.currentTime = getVideoTimeMs(timeline.tracks[index]!, positionMs) / 1000;
     });

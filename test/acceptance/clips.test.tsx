@@ -40,7 +40,7 @@ async function compareClips(options) {
   const services = await openClips(options);
   screen.getAllByRole('checkbox').forEach((checkbox) => fireEvent.press(checkbox));
   await pressButton('Compare');
-  await advanceTime(100);
+  await advanceTime(300);
   return services;
 }
 
@@ -235,7 +235,7 @@ describe('Compare', () => {
     expect(getPlayingStates()).toEqual([false, false]);
 
     await pressButton('Play');
-    await advanceTime(100);
+    await advanceTime(300);
     expect(getPlayingStates()).toEqual([true, true]);
   });
 
@@ -256,7 +256,7 @@ describe('Compare', () => {
     await compareClips();
     FakeVideoPlayer.getDuration = () => 4;
     await pressButton('Try again');
-    await advanceTime(100);
+    await advanceTime(300);
     expect(getPlayingStates()).toEqual([true, true]);
   });
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createSyncedPlayback } from '@/lib/clips/syncedPlayback';
 
@@ -6,6 +6,8 @@ import { FakeVideoPlayer } from '../support/fakeVideoPlayer';
 
 const LONG_CLIP = { durationMs: 5000, firstPunchOffsetMs: 2000 };
 const SHORT_CLIP = { durationMs: 3000, firstPunchOffsetMs: 1200 };
+
+const SEEK_WAIT_MS = 150;
 
 const advanceTime = (durationMs) => jest.advanceTimersByTime(durationMs);
 
@@ -78,7 +80,7 @@ test('Play at the end starts from the beginning', () => {
 test('half speed advances both clips by half the time', () => {
   const playback = loadPlayback();
   playback.setSpeed(0.5);
-  advanceTime(1030);
+  advanceTime(SEEK_WAIT_MS + 1000);
   expect(playback.getTimesMs()).toEqual([1300, 500]);
 });
 
@@ -98,6 +100,14 @@ test('the players stand still during a scrub and continue after it', () => {
   playback.setScrubbing(false);
   advanceTime(530);
   expect(playback.getTimesMs()).toEqual([2500, 1700]);
+});
+
+test('after a seek during playback, both players wait before they resume', () => {
+  const playback = loadPlayback();
+  advanceTime(500);
+  playback.seek(0);
+  advanceTime(SEEK_WAIT_MS - 1);
+  expect(playback.getTimesMs()).toEqual([2000, 1200]);
 });
 
 test('an offset moves only its own clip', () => {

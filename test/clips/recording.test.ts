@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createFakeClipRecorder } from '@/dev/fakes/clipRecorder';
 import { createFakeClipStorage } from '@/dev/fakes/clipStorage';

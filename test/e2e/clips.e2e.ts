@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { createStorageRows } from '@/dev/storedRecords';
+
 import {
   getDriftMs,
   measureDrift,
@@ -91,6 +93,7 @@ test('compared videos play together, and their drift is reported', async ({ app,
   await openCompare(page, app);
   await waitUntilPaused(page, app);
   await scrubTo(page, 0.1);
+  console.log(`Drift, scrub: ${Math.abs(getDriftMs(await readVideos(page), 0)).toFixed(0)} ms`);
 
   const results = await measureDrift(
     page,
@@ -106,6 +109,24 @@ test('compared videos play together, and their drift is reported', async ({ app,
   }
   expect(results.flatMap(({ driftsMs }) => driftsMs)).not.toEqual([]);
   await waitUntilPaused(page, app);
+});
+
+test('a recorded clip plays after a reload', async ({ app, page }) => {
+  await app.open({ history: 'stored' });
+  await page.evaluate((rows) => Object.assign(localStorage, rows), createStorageRows());
+  await page.reload();
+  await app.pressButton(app.t('practice.start'));
+  await expect(page.getByLabel(app.t('session.live.count', { count: '' }))).toHaveText(
+    /^([6-9]|\d\d)$/,
+  );
+  await app.pressButton(app.t('session.live.end'));
+  await expect(getPlayButtons(page, app)).toBeVisible();
+
+  await page.reload();
+  await app.openTab('Clips');
+  await getPlayButtons(page, app).click();
+  await waitUntilPaused(page, app);
+  expect((await readVideos(page))[0].timeMs).toBeGreaterThan(2000);
 });
 
 test('a missing file, a single clip and no clips', async ({ app, page }) => {

@@ -41,8 +41,8 @@ export async function scrubTo(page: Page, fraction: number) {
 const PHASE_DURATION_MS = 1200;
 
 /**
- * For each phase, clicks the control with its `label` and samples both videos on every animation
- * frame. Returns the absolute drifts in ascending order, for the frames in which neither has ended.
+ * For each phase, clicks the control with its `label` and samples both videos every 10 ms.
+ * Returns the absolute drifts in ascending order, for the samples in which neither has ended.
  */
 export async function measureDrift(page: Page, phases) {
   const samplesByPhase = await page.evaluate(
@@ -54,7 +54,7 @@ export async function measureDrift(page: Page, phases) {
         const samples = [];
         const endMs = performance.now() + durationMs;
         while (performance.now() < endMs) {
-          await new Promise(requestAnimationFrame);
+          await new Promise((resolve) => setTimeout(resolve, 10));
           if (videos.some((video) => video.duration - video.currentTime < 0.05)) continue;
           samples.push(videos.map((video) => ({ timeMs: video.currentTime * 1000 })));
         }
