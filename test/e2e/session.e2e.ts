@@ -28,6 +28,9 @@ test('setup guides the user into the zero pose', async ({ app, page }) => {
   await captureAfter(600, 'setup-pose', app.t('session.setup.instructions.takePose.title'));
   await captureAfter(1300, 'setup-hold', app.t('session.setup.instructions.holdPose.title'));
   await captureAfter(900, 'live-armed', app.t('session.live.hints.firstPunch'));
+  await page.clock.runFor(800);
+  await app.pressButton(app.t('session.live.end'));
+  await captureAfter(1000, 'summary-short', app.t('summary.pace.tooShort'));
 });
 
 test('setup names what is wrong with the position', async ({ app, page }) => {
@@ -54,6 +57,8 @@ test('a live session shows each tracking state', async ({ app, page }) => {
   await captureAfter(1200, 'live-interrupted', app.t('session.paused.reasons.interruption'));
   await app.pressButton(app.t('session.live.end'));
   await captureAfter(1000, 'summary', app.t('common.save'));
+  await app.pressButton(app.t('summary.discard.action'));
+  await captureAfter(1000, 'summary-discard', app.t('summary.discard.title'));
 });
 
 test('the goal is celebrated', async ({ app, page }) => {
