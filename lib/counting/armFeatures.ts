@@ -1,6 +1,6 @@
 import type { Pose, Side, SideLandmarks } from '@/lib/pose/types';
 
-import { MAX_ELBOW_DROP, MAX_HEIGHT_DIFFERENCE, OFFSET_WEIGHT, REACH_WEIGHT } from './constants';
+import { MAX_HEIGHT_DIFFERENCE, OFFSET_WEIGHT, REACH_WEIGHT } from './constants';
 import { getShoulderCenter } from './poseGeometry';
 
 /** Heights are above the shoulders and offsets are outward from the midline, in trunk lengths. */
@@ -14,8 +14,6 @@ export type ArmFeatures = {
 };
 
 export type Arms = Record<Side, ArmFeatures>;
-
-export const OPPOSITE_SIDE = { L: 'R', R: 'L' } as const;
 
 export function measureArms(pose: Pose, trunkLength: number): Arms {
   const center = getShoulderCenter(pose);
@@ -47,8 +45,9 @@ export function interpolateArms(from: Arms, to: Arms, weight: number): Arms {
   );
 }
 
-export function isArmBent({ wristHeight, elbowHeight }: ArmFeatures): boolean {
-  return wristHeight / 2 - elbowHeight > MAX_ELBOW_DROP;
+/** How far the elbow hangs below the middle of the line from shoulder to wrist. */
+export function getElbowDrop({ wristHeight, elbowHeight }: ArmFeatures): number {
+  return wristHeight / 2 - elbowHeight;
 }
 
 /** `first` minus `second`, as a vector whose components are weighted by their reliability. */

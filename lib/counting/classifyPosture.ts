@@ -1,19 +1,20 @@
 import type { Side } from '@/lib/pose/types';
 
-import { isArmBent, OPPOSITE_SIDE, subtractArm, type ArmFeatures, type Arms } from './armFeatures';
+import { getElbowDrop, subtractArm, type ArmFeatures, type Arms } from './armFeatures';
 import type { BodySample } from './bodySample';
 import {
   EXTENSION_THRESHOLD,
   LOWERED_MARGIN,
   LOWERED_WRIST_HEIGHT,
+  MAX_ELBOW_DROP,
   MAX_HEIGHT_ABOVE_TEMPLATE,
   MAX_PUNCH_OFFSET,
   MAX_STOPPED_WRIST_SPEED,
   MAX_TYPICAL_DISTANCE,
-  MIN_ARM_PROGRESS,
+  MIN_ARM_TRAVEL,
   ZERO_POSE_MIN_REACH,
 } from './constants';
-import { estimateExtensions, getArmProgress, type Templates } from './templates';
+import { estimateExtensions, type Templates } from './templates';
 
 export type Posture =
   /** A wrist is hidden, and the other arm is not out in its place. */
@@ -44,30 +45,30 @@ function isOutsidePunchZone(arm: ArmFeatures, template: ArmFeatures): boolean {
  * wrist has sunk below its chamber. The height of the fist is left out, as the target may vary.
  */
 function getDistanceFromTemplate(arms: Arms, template: Arms, side: Side): number {
-  const otherSide = OPPOSITE_SIDE[side];
+  const otherSide = side === 'L' ? 'R' : 'L';
   const chamberDrop = Math.max(0, template[otherSide].wristHeight - arms[otherSide].wristHeight);
   const arm = { ...arms[side], wristHeight: template[side].wristHeight };
   return Math.hypot(...subtractArm(arm, template[side]), chamberDrop);
 }
 
-function isPunchComplete(
-  { arms, wristSpeed }: BodySample,
-  templates: Templates,
-  side: Side,
-): boolean {
-  // The difference between the arms also changes when only the other arm moves.
-  const hasArmAdvanced = getArmProgress(templates, arms, side) >= MIN_ARM_PROGRESS;
-  // A block or a brow wipe passes through the punch zone, whereas a punch ends there.
-  const isTypical = getDistanceFromTemplate(arms, templates[side], side) <= MAX_TYPICAL_DISTANCE;
-  const hasStopped = wristSpeed <= MAX_STOPPED_WRIST_SPEED;
-  return hasArmAdvanced && !isArmBent(arms[side]) && (isTypical || hasStopped);
+/** The difference between the arms also changes in a curl, a swing, or when only the other moves. */
+function isPunchingArm(arm: ArmFeatures, chamber: ArmFeatures): boolean {
+  const elbowRise = arm.elbowHeight - chamber.elbowHeight;
+  const inwardTravel = chamber.wristOffset - arm.wristOffset;
+  return elbowRise + inwardTravel >= MIN_ARM_TRAVEL && getElbowDrop(arm) <= MAX_ELBOW_DROP;
 }
 
-/** `chamberHeight` is the height of the right wrist in the zero pose. */
+/** A block or a brow wipe passes through the punch zone, whereas a punch ends there. */
+function isPunchComplete({ arms, wristSpeed }: BodySample, template: Arms, side: Side): boolean {
+  const isTypical = getDistanceFromTemplate(arms, template, side) <= MAX_TYPICAL_DISTANCE;
+  return isTypical || wristSpeed <= MAX_STOPPED_WRIST_SPEED;
+}
+
+/** `chamber` is the right arm of the zero pose. */
 export function classifyPosture(
   sample: BodySample,
   templates: Templates,
-  chamberHeight: number,
+  chamber: ArmFeatures,
 ): Posture {
   const extensions = estimateExtensions(templates, sample.arms);
   const side = extensions.R > extensions.L ? 'R' : 'L';
@@ -79,12 +80,12 @@ export function classifyPosture(
   const isTracked = isExtended ? isWristVisible[side] : isWristVisible.L && isWristVisible.R;
   if (!isTracked) return { kind: 'hidden' };
 
-  if (hasLoweredWrist(sample, chamberHeight)) return { kind: 'otherMovement' };
+  if (hasLoweredWrist(sample, chamber.wristHeight)) return { kind: 'otherMovement' };
   if (!isExtended) return { kind: 'transition' };
 
-  if (isOutsidePunchZone(sample.arms[side], templates[side][side]))
-    return { kind: 'otherMovement' };
-  return isPunchComplete(sample, templates, side)
-    ? { kind: 'extended', side, extension }
-    : { kind: 'transition' };
+  const arm = sample.arms[side];
+  const template = templates[side];
+  if (isOutsidePunchZone(arm, template[side])) return { kind: 'otherMovement' };
+  const isPunch = isPunchingArm(arm, chamber) && isPunchComplete(sample, template, side);
+  return isPunch ? { kind: 'extended', side, extension } : { kind: 'transition' };
 }

@@ -29,6 +29,8 @@ export const MAX_HEIGHT_DIFFERENCE = 0.36;
 export const ZERO_POSE_HOLD_MS = 1000;
 /** Forward reach of the left wrist, in shoulder widths. A raised arm has less. */
 export const ZERO_POSE_MIN_REACH = 0.85;
+/** Distance of the elbow below the middle of a straight arm. A middle block has more. */
+export const ZERO_POSE_MAX_ELBOW_DROP = 0.33;
 /** The left wrist of a downward block is lower. */
 export const ZERO_POSE_MIN_FIST_HEIGHT = -0.7;
 /** From the hip to the ribs. */
@@ -43,8 +45,8 @@ export const FULL_EXTENSION = 1.3;
 /** One wrist passes this value as the other passes the retraction threshold of 0.45. */
 export const EXTENSION_THRESHOLD = 0.85;
 export const MIN_PUNCH_INTERVAL_MS = 150;
-/** How far the punching arm itself must be from its chamber towards its template, 0 to 1. */
-export const MIN_ARM_PROGRESS = 0.25;
+/** Rise of the elbow plus inward travel of the fist, from the chamber. A curl or a swing has none. */
+export const MIN_ARM_TRAVEL = 0.025;
 /** An arm this near to its template counts at once. Any other must first stop moving. */
 export const MAX_TYPICAL_DISTANCE = 0.27;
 /** Vertical speed of a wrist that has stopped, in trunk lengths a second. */
@@ -56,8 +58,8 @@ export const MIN_TEMPLATE_SEPARATION = 0.45;
 
 // Other movements
 
-/** Distance of the elbow below the middle of a straight arm. A curl or a middle block has more. */
-export const MAX_ELBOW_DROP = 0.35;
+/** As `ZERO_POSE_MAX_ELBOW_DROP`, but a tired or casual punch may stay partly bent. */
+export const MAX_ELBOW_DROP = 0.4;
 /** A punching wrist or elbow is never further than this from the midline. */
 export const MAX_PUNCH_OFFSET = 0.62;
 /** A wrist this far above its template is blocking or wiping, unless it reaches forward. */

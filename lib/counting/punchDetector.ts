@@ -76,8 +76,7 @@ function trackPeak(
 export function observeFrame(detector: PunchDetector, frame: PoseFrame): Observation | null {
   const sample = sampleUser(detector, frame);
   if (!sample) return null;
-  const chamberHeight = detector.profile.zeroPose.R.wristHeight;
-  const posture = classifyPosture(sample, detector.templates, chamberHeight);
+  const posture = classifyPosture(sample, detector.templates, detector.profile.zeroPose.R);
   if (posture.kind === 'hidden') return null;
 
   const { timeMs, arms } = sample;

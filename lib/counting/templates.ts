@@ -1,6 +1,6 @@
 import type { Side } from '@/lib/pose/types';
 
-import { interpolateArms, OPPOSITE_SIDE, subtractArm, type Arms } from './armFeatures';
+import { interpolateArms, subtractArm, type Arms } from './armFeatures';
 import { ADAPTATION_RATE, FULL_EXTENSION, MIN_TEMPLATE_SEPARATION } from './constants';
 
 /** How this user's arms look with each fist out. */
@@ -30,13 +30,6 @@ export function estimateExtensions(templates: Templates, arms: Arms): Record<Sid
   const axis = subtractDifferences(templates.R, templates.L);
   const progress = projectOnAxis(subtractDifferences(arms, templates.L), axis);
   return { L: FULL_EXTENSION * (1 - progress), R: FULL_EXTENSION * progress };
-}
-
-/** How far one arm is from its chambered template (0) towards its extended one (1). */
-export function getArmProgress(templates: Templates, arms: Arms, side: Side): number {
-  const chambered = templates[OPPOSITE_SIDE[side]][side];
-  const axis = subtractArm(templates[side][side], chambered);
-  return projectOnAxis(subtractArm(arms[side], chambered), axis);
 }
 
 /** Moves one template towards the peak of a punch, which follows fatigue and drift. */

@@ -1,9 +1,10 @@
-import { isArmBent, type Arms } from './armFeatures';
+import { getElbowDrop, type Arms } from './armFeatures';
 import {
   CHAMBER_HEIGHT_RANGE,
   MAX_PUNCH_OFFSET,
   OFFSET_WEIGHT,
   REACH_WEIGHT,
+  ZERO_POSE_MAX_ELBOW_DROP,
   ZERO_POSE_MIN_ASYMMETRY,
   ZERO_POSE_MIN_FIST_HEIGHT,
   ZERO_POSE_MIN_REACH,
@@ -14,7 +15,7 @@ export function isZeroPose({ L: left, R: right }: Arms): boolean {
   const isLeftExtended =
     left.reach >= ZERO_POSE_MIN_REACH &&
     left.wristHeight >= ZERO_POSE_MIN_FIST_HEIGHT &&
-    !isArmBent(left) &&
+    getElbowDrop(left) <= ZERO_POSE_MAX_ELBOW_DROP &&
     Math.abs(left.wristOffset) <= MAX_PUNCH_OFFSET;
   const isRightChambered =
     right.wristHeight >= CHAMBER_HEIGHT_RANGE.min && right.wristHeight <= CHAMBER_HEIGHT_RANGE.max;

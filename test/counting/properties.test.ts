@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { PoseFrame } from '@/lib/pose/types';
 import { ARM_SHAPES } from '@/test/support/poseSequences';

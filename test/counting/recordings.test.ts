@@ -1,9 +1,15 @@
+import { readFileSync } from 'node:fs';
+
 import { decodeFrame, encodeFrame } from '@/dev/recordings/recordingFormat';
 import { countPunches } from '@/scripts/countPunches';
 import { readCorpus } from '@/scripts/evaluation/readCorpus';
 import { scoreClip } from '@/scripts/evaluation/scoreClip';
 
 const clips = readCorpus(`${__dirname}/../corpus/rendered`);
+
+function readRows(recordingId: string): number[][] {
+  return JSON.parse(readFileSync(`${__dirname}/../../dev/recordings/${recordingId}.json`, 'utf8'));
+}
 
 test.each([
   ['steady', 'woman_gi_rate2_baseline'],
@@ -13,7 +19,7 @@ test.each([
   ['long', 'man_polo_long_drift'],
   ['tooFar', 'man_gi_too_far'],
 ])('the landmarks of the recording "%s" give the labels of %s', (recordingId, clipId) => {
-  const frames = require(`@/dev/recordings/${recordingId}.json`).map(decodeFrame);
+  const frames = readRows(recordingId).map(decodeFrame);
   const score = scoreClip(
     clips.find(({ id }) => id === clipId)!,
     countPunches(frames),
@@ -22,6 +28,6 @@ test.each([
 });
 
 test('a recorded row survives decoding and encoding', () => {
-  const rows: number[][] = require('@/dev/recordings/coveredLens.json');
+  const rows = readRows('coveredLens');
   expect(JSON.stringify(rows.map(decodeFrame).map(encodeFrame))).toBe(JSON.stringify(rows));
 });

@@ -7,13 +7,13 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
+import { createPixelBuffer, PLAIN_LAYOUT, type BufferLayout, type Picture } from './pixelBuffers';
 import {
   createPoseTracker,
   decodeModelOutputs,
   prepareModelInput,
 } from '../../lib/pose/processFrame';
 import { loadPoseModel, type RunInference } from '../../scripts/pose/loadPoseModel';
-import { createPixelBuffer, PLAIN_LAYOUT, type BufferLayout, type Picture } from './pixelBuffers';
 
 const WIDTH = 180;
 const HEIGHT = 320;
