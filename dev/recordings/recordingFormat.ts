@@ -4,7 +4,7 @@ import type { Landmark, PoseFrame, SideLandmarks } from '@/lib/pose/types';
  * Each row is one frame: `timeMs`, `width` and `height`, then, if it holds a person,
  * `worldShoulderWidth` and the left and right landmarks in the order of `encodeSide`.
  */
-export type RecordingRow = number[];
+type RecordingRow = number[];
 
 const VALUES_PER_LANDMARK = 4;
 const VALUES_PER_SIDE = 4 * VALUES_PER_LANDMARK;

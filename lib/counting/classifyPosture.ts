@@ -16,7 +16,7 @@ import {
 } from './constants';
 import { estimateExtensions, type Templates } from './templates';
 
-export type Posture =
+type Posture =
   /** A wrist is hidden, and the other arm is not out in its place. */
   | { kind: 'hidden' }
   /** A lowered, raised or outstretched arm, which is not part of the drill. */

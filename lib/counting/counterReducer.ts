@@ -37,7 +37,7 @@ export type CounterState =
   | PausedState
   | { phase: 'ended'; session: SessionState | null };
 
-export type CounterTransition = { state: CounterState; events: CounterEvent[] };
+type CounterTransition = { state: CounterState; events: CounterEvent[] };
 
 const CALIBRATION_START: CalibratingState = {
   phase: 'calibrating',

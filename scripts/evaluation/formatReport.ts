@@ -3,7 +3,7 @@ import type { CorpusClip } from './readCorpus';
 import type { ClipScore } from './scoreClip';
 import { summarizeScores } from './summarizeScores';
 
-export type ScoredClip = { clip: CorpusClip; score: ClipScore };
+type ScoredClip = { clip: CorpusClip; score: ClipScore };
 
 const COLUMN_TITLES = [
   'Clips',

@@ -3,10 +3,10 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
 import { resolveArgumentPath } from '../commandLine';
-import { EVERY_FRAME, type FrameSampling } from '../pose/frameSampling';
 import type { Thresholds } from './summarizeScores';
+import { EVERY_FRAME, type FrameSampling } from '../pose/frameSampling';
 
-export type EvaluateOptions = {
+type EvaluateOptions = {
   directories: string[];
   /** Empty selects every group. */
   groups: string[];

@@ -1,6 +1,6 @@
 import type { ClipScore } from './scoreClip';
 
-export type ScoreSummary = {
+type ScoreSummary = {
   labelCount: number;
   matchedCount: number;
   extraCount: number;
