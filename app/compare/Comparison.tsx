@@ -47,7 +47,12 @@ export function Comparison({ leftClip, rightClip, onRetry }: Props): ReactElemen
             <Text variant="bodyStrong" color="white" numberOfLines={1} style={styles.caption}>
               {getClipName(clip, localization)}
             </Text>
-            <Text variant="caption" color="onBackgroundMuted" style={styles.caption}>
+            <Text
+              variant="caption"
+              color="onBackgroundMuted"
+              maxFontSizeMultiplier={1.6}
+              style={styles.caption}
+            >
               {formatDate(new Date(clip.createdAt), 'medium')}
             </Text>
           </View>

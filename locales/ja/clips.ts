@@ -3,7 +3,7 @@ import type { clips as english } from '../en/clips';
 export const clips: typeof english = {
   title: 'クリップ',
   overline: '最初の4本の記録',
-  count: { one: '%{count}件', other: '%{count}件' },
+  count: { one: '%{count}件のクリップ', other: '%{count}件のクリップ' },
   spaceUsed: '%{size} 使用中',
   megabytes: '%{size} MB',
   gigabytes: '%{size} GB',
@@ -13,7 +13,7 @@ export const clips: typeof english = {
   fileMissing: '動画がありません',
   lowStorage: '空き容量が200 MB未満のため、今回はクリップを保存しません。',
   empty: {
-    title: 'クリップはまだありません',
+    title: 'クリップがありません',
     message:
       '稽古のたびに、最初の4本を自動で撮影します。音声は録音せず、この端末にだけ保存します。',
     action: '稽古を始める',
@@ -35,7 +35,7 @@ export const clips: typeof english = {
     tooLong: '%{limit}文字以内で入力してください。',
   },
   deletion: {
-    title: 'クリップを削除しますか？',
+    title: '削除しますか？',
     message: '動画はこの端末から削除され、元に戻せません。稽古の記録と本数は残ります。',
   },
   playback: {
