@@ -34,6 +34,7 @@ function createFrame(frameIndex: number): Frame {
     orientation: 'left',
     isMirrored: false,
     timestamp: frameIndex * 100,
+    getPlanes: () => [],
     getPixelBuffer: () => new ArrayBuffer(128 * 72 * 4),
     dispose: () => {},
   };

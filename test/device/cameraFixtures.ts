@@ -8,6 +8,7 @@ export function createFrame(overrides = {}) {
     orientation: 'up',
     isMirrored: false,
     timestamp: 0,
+    getPlanes: () => [],
     getPixelBuffer: () => new ArrayBuffer(16),
     dispose: jest.fn(),
     ...overrides,

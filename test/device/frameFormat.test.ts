@@ -50,6 +50,13 @@ test('padding at the end of each row is skipped', () => {
   expect(getTopLeftInputPixel(frame)).toEqual([1, 0, 0]);
 });
 
+test('a frame with a plane, as on Android, is read through that plane', () => {
+  const planePixels = new ArrayBuffer(16);
+  const frame = createFrame({ getPlanes: () => [{ getPixelBuffer: () => planePixels }] });
+
+  expect(getPixelBuffer(frame).pixels).toBe(planePixels);
+});
+
 test('an unsupported pixel format is refused by name', () => {
   const frame = createFrame({ pixelFormat: 'yuv-420-8-bit-full' });
 

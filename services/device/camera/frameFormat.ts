@@ -29,8 +29,11 @@ export function getPixelBuffer(frame: Frame): PixelBuffer {
   'worklet';
   const channelOrder = CHANNEL_ORDERS[frame.pixelFormat];
   if (!channelOrder) throw new Error(`Unsupported frame pixelFormat "${frame.pixelFormat}".`);
+  // On Android, `frame.getPixelBuffer` locks a HardwareBuffer until garbage collection, while
+  // CameraX writes later frames to it. A plane adds no lock. An RGB frame has no plane on iOS.
+  const pixelSource = frame.getPlanes()[0] ?? frame;
   return {
-    pixels: frame.getPixelBuffer(),
+    pixels: pixelSource.getPixelBuffer(),
     width: frame.width,
     height: frame.height,
     bytesPerRow: frame.bytesPerRow,
