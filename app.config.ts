@@ -76,6 +76,7 @@ const config: ExpoConfig = {
     ],
     '@bacons/apple-targets',
     './scripts/native/withAndroidDataSettings',
+    './scripts/native/withAndroidPortraitLock',
   ],
 };
 

@@ -56,9 +56,13 @@ function checkAndroidProject(projectDirectory: string): Record<string, boolean> 
     'turns device transfer off':
       manifest.includes('android:dataExtractionRules="@xml/data_extraction_rules"') &&
       readText(mainDirectory, 'res/xml/data_extraction_rules.xml').includes('<device-transfer>'),
+    'stays in portrait on large displays':
+      manifest.includes('android:screenOrientation="portrait"') &&
+      manifest.includes('ALLOW_RESTRICTED_RESIZABILITY" android:value="true"'),
     'sets minSdkVersion 26': /^android\.minSdkVersion=26$/m.test(properties),
     'raises the AsyncStorage size limit': /^AsyncStorage_db_size_in_MB=\d+$/m.test(properties),
     'links the call observer': linkedModules.includes('CallObserverModule'),
+    'compiles the patched expo-speech': linkedModules.includes('"buildFromSource":["expo-speech"]'),
     'links the Wear OS module': linkedModules.includes('wear-link'),
     'omits the iOS watch library': !linkedModules.includes('react-native-watch-connectivity'),
   };
@@ -78,6 +82,7 @@ function checkIosProject(projectDirectory: string): Record<string, boolean> {
     'has no microphone permission': !infoPlist.includes('NSMicrophoneUsageDescription'),
     'has no background mode': !infoPlist.includes('UIBackgroundModes'),
     'has a privacy manifest': existsSync(path.join(appDirectory, 'PrivacyInfo.xcprivacy')),
+    'links the backup exclusion': linkedModules.includes('BackupExclusionModule'),
     'embeds the watch app': xcodeProject.includes('Embed Watch Content'),
     'links the call observer': linkedModules.includes('CallObserverModule'),
   };
