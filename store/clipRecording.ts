@@ -13,7 +13,7 @@ import type { AppThunk } from './createStore';
 import { recordDiagnostic } from './diagnostics';
 
 /** Every method is safe to call at any time and more than once. */
-export type RecordingController = {
+type RecordingController = {
   start(): void;
   countPunch(timeMs: number): void;
   interrupt(): void;

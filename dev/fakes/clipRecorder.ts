@@ -3,7 +3,7 @@ import type { Clock } from '@/services/system';
 
 import type { FakeClipFile, FakeClipStorage } from './clipStorage';
 
-export type FakeClipRecorder = ClipRecorder & {
+type FakeClipRecorder = ClipRecorder & {
   /** The step that rejects. Either leaves a partial file, as a native recorder can. */
   fault: 'none' | 'start' | 'finish';
   startDelayMs: number;

@@ -5,7 +5,7 @@ const MIN_LEAD_IN_MS = 300;
 /** A player that is sought to its very end may show nothing, so it stops within the last frame. */
 const END_MARGIN_MS = 30;
 
-export type TrackTiming = {
+type TrackTiming = {
   durationMs: number;
   firstPunchOffsetMs: number | null;
   /** The user's adjustment; a positive value delays the clip. */
