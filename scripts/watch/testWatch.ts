@@ -71,8 +71,8 @@ runCommand(async () => {
   describe('Kotlin core', () => defineVectorTests(kotlinResult));
   test('both detectors give the same events for every recording', () =>
     assert.deepEqual(swiftResult.recordings, kotlinResult.recordings));
-  test('the watchOS sources parse', parseSwiftSources);
-  test('the Wear OS app and the wear-link module pass ktlint', lintKotlinSources);
+  test('the Swift of the watchOS app and of every module parses', parseSwiftSources);
+  test('the Kotlin of the Wear OS app and of every module passes ktlint', lintKotlinSources);
 
   const reportRows = imuRecordings.map((recording, index) => {
     const detected = swiftResult.recordings[detectorVectors.length + index] ?? [];

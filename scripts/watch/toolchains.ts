@@ -73,12 +73,14 @@ export function runKotlinCore(job: Job): JobResult {
 
 /** Throws on a syntax error. Names and types are not checked, since that needs Apple's SDK. */
 export function parseSwiftSources(): void {
-  runWithSwift('swiftc', ['-parse', ...listSwiftFiles('targets/watch')]);
+  for (const directory of ['targets/watch', 'modules']) {
+    runWithSwift('swiftc', ['-parse', ...listSwiftFiles(directory)]);
+  }
 }
 
 /** Throws on a syntax or style error. Names and types are not checked: that needs the Android SDK. */
 export function lintKotlinSources(): void {
-  const directories = ['wear/src', 'modules/wear-link/android/src', RUNNER_DIRECTORY];
+  const directories = ['wear/src', 'modules/*/android/src', RUNNER_DIRECTORY];
   const patterns = [...directories.map((directory) => `${directory}/**/*.kt`), 'wear/*.kts'];
   runProgram('ktlint', ['--editorconfig=wear/.editorconfig', '--relative', ...patterns]);
 }
