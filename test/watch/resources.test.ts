@@ -46,3 +46,10 @@ test('every text of the watchOS views has a Japanese translation', () => {
 
   expect(translatedKeys.map(removePlaceholder).sort()).toEqual(texts.map(removePlaceholder).sort());
 });
+
+test('watchOS declares both background modes that haptics with the wrist down need', () => {
+  const infoPlist = readText('targets/watch/Info.plist').replace(/\s/g, '');
+
+  expect(infoPlist).toContain('<key>WKBackgroundModes</key><array><string>workout-processing<');
+  expect(infoPlist).toContain('<key>UIBackgroundModes</key><array><string>audio<');
+});
