@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { useWatchLink } from '@/hooks/useWatchLink';
+import type { CounterView } from '@/lib/counting/types';
 import type { PhoneSessionState, WatchCommand } from '@/lib/watch/types';
 import { useAppSelector } from '@/store/hooks';
 import { selectSettings } from '@/store/settings';
@@ -9,11 +10,16 @@ import type { CounterRunner } from './counterRunner';
 import { selectStage, selectTotalCount, type SessionStage } from './counterSelectors';
 
 const WATCH_STATUSES: Record<SessionStage, PhoneSessionState['status']> = {
-  setup: 'idle',
+  setup: 'setup',
   live: 'active',
   paused: 'paused',
   ended: 'idle',
 };
+
+/** The counter stays `idle` without camera access, which leaves the watch free to count alone. */
+function selectWatchStatus(view: CounterView): PhoneSessionState['status'] {
+  return view.status === 'idle' ? 'idle' : WATCH_STATUSES[selectStage(view)];
+}
 
 /** Shows the session on the watch, and takes the watch's punches and commands. */
 export function useWatchAssist(
@@ -31,7 +37,7 @@ export function useWatchAssist(
       // The link sends only what has changed.
       counter.subscribeToView((view) =>
         watchLink.publishSessionState({
-          status: WATCH_STATUSES[selectStage(view)],
+          status: selectWatchStatus(view),
           count: selectTotalCount(view),
           isAssistEnabled,
         }),

@@ -18,7 +18,8 @@ export type WatchCommand = 'pause' | 'resume' | 'end';
 
 /** What the watch shows of the phone's camera session. */
 export type PhoneSessionState = {
-  status: 'idle' | 'active' | 'paused';
+  /** `setup` lets the watch start its sensors while the wrist is still raised. */
+  status: 'idle' | 'setup' | 'active' | 'paused';
   count: number;
   isAssistEnabled: boolean;
 };

@@ -77,6 +77,15 @@ describe('session state', () => {
     expect(getStates().filter(({ status }) => status === 'paused')).toHaveLength(4);
   });
 
+  test('Camera Setup is repeated, so that the watch keeps its sensors on', () => {
+    const { publish, getStates } = startLink();
+    publish('setup');
+
+    jest.advanceTimersByTime(2_000);
+
+    expect(getStates().filter(({ status }) => status === 'setup')).toHaveLength(2);
+  });
+
   test('no timer runs after the session', () => {
     const { publish } = startLink();
 
@@ -124,6 +133,26 @@ describe('commands', () => {
     ['end', 'end'].forEach(watch.emitCommand);
 
     expect(commands).toEqual(['end']);
+  });
+
+  test('a Resume that had no effect can be pressed again after the next heartbeat', () => {
+    const { watch, publish, commands } = startLink();
+    publish('paused');
+    watch.emitCommand('resume');
+    jest.advanceTimersByTime(2_000);
+
+    watch.emitCommand('resume');
+
+    expect(commands).toEqual(['resume', 'resume']);
+  });
+
+  test('a command during Camera Setup is dropped', () => {
+    const { watch, publish, commands } = startLink();
+    publish('setup');
+
+    watch.emitCommand('end');
+
+    expect(commands).toEqual([]);
   });
 
   test('a Pause that arrives after the next resumption is dropped', () => {

@@ -13,13 +13,14 @@
   <string name="wrist">装着する手首</string>
   <string name="wrist_left">左</string>
   <string name="wrist_right">右</string>
-  <string name="assist_hint">スマホでの稽古中にこのアプリを開いておくと、カメラが少しの間見失っても数え続けます。</string>
+  <string name="assist_hint">スマホで稽古を始めてからこのアプリを開くと、カメラが少しの間見失っても数え続けます。</string>
   <string name="run_hint">突く・タップ・回す</string>
   <string name="run_hint_without_motion">タップか回して数える</string>
   <string name="save_failed">保存できません。もう一度</string>
   <string name="saved_on_watch">ウォッチに保存済み</string>
   <string name="saved_on_phone">スマホに保存済み</string>
   <string name="active_time">稽古時間 %1$s</string>
+  <string name="get_into_position">位置についてください</string>
   <string name="paused">一時停止中</string>
   <string name="assisting">カメラを補助中</string>
   <string name="counted_by_camera">カメラでカウント中</string>

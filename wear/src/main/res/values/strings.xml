@@ -14,13 +14,14 @@
   <string name="wrist">Wrist</string>
   <string name="wrist_left">Left</string>
   <string name="wrist_right">Right</string>
-  <string name="assist_hint">Keep this app open during a phone session to cover short tracking gaps.</string>
+  <string name="assist_hint">Start a session on your phone, then open this app to cover short tracking gaps.</string>
   <string name="run_hint">Punch, tap or turn</string>
   <string name="run_hint_without_motion">Tap or turn to count</string>
   <string name="save_failed">Not saved. Try again.</string>
   <string name="saved_on_watch">Saved on watch</string>
   <string name="saved_on_phone">Saved on phone</string>
   <string name="active_time">Active time %1$s</string>
+  <string name="get_into_position">Get into position</string>
   <string name="paused">Paused</string>
   <string name="assisting">Assisting the camera</string>
   <string name="counted_by_camera">Counted by the camera</string>
