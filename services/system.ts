@@ -1,7 +1,11 @@
+import type { LocalDate } from '@/lib/history/types';
+
 import type { Unsubscribe } from './subscription';
 
 export type Clock = {
   getCurrentDate(): Date;
+  /** The calendar day of `date` in the device's current time zone. */
+  getLocalDate(date: Date): LocalDate;
   /** Milliseconds from an arbitrary origin; unaffected by changes to the date or time zone. */
   getMonotonicMs(): number;
 };

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import type { CounterView } from '@/lib/counting/types';
-import { getLocalDate } from '@/lib/history/localDate';
 import { getPaceBucketCounts } from '@/lib/history/paceBuckets';
 import type { CameraFacing, Session } from '@/lib/history/types';
 import { useServices } from '@/services/ServicesContext';
 import { useAppDispatch } from '@/store/hooks';
 import { checkpointSession } from '@/store/pendingSession';
+import { refreshToday } from '@/store/today';
 
 import type { CounterRunner } from './counterRunner';
 import { selectStage, selectTotalCount } from './counterSelectors';
@@ -55,8 +55,8 @@ export function useSessionCheckpoints(
 
   useCounterEvents(counter, (event) => {
     if (event.type === 'armed') {
-      const now = clock.getCurrentDate();
-      sessionStart.current = { startedAt: now.toISOString(), localDate: getLocalDate(now) };
+      const startedAt = clock.getCurrentDate().toISOString();
+      sessionStart.current = { startedAt, localDate: dispatch(refreshToday()) };
       writeCheckpoint();
     } else if (event.type === 'punch') {
       punchActiveTimesMs.current.push(event.activeTimeMs);

@@ -1,10 +1,11 @@
-import { addDays } from 'date-fns/addDays';
-import { startOfDay } from 'date-fns/startOfDay';
 import { useEffect } from 'react';
 
 import { useServices } from '@/services/ServicesContext';
 import { useAppDispatch } from '@/store/hooks';
 import { refreshToday } from '@/store/today';
+
+/** Midnight falls on a quarter of an hour in every time zone. */
+const REFRESH_INTERVAL_MS = 15 * 60_000;
 
 /** Keeps the store's date current: at midnight, and on each return to the foreground. */
 export function useTodayRefresh(): void {
@@ -16,9 +17,9 @@ export function useTodayRefresh(): void {
 
     function refreshAndSchedule(): void {
       dispatch(refreshToday());
-      const now = clock.getCurrentDate();
+      const elapsedMs = clock.getCurrentDate().getTime() % REFRESH_INTERVAL_MS;
       clearTimeout(timer);
-      timer = setTimeout(refreshAndSchedule, startOfDay(addDays(now, 1)).getTime() - now.getTime());
+      timer = setTimeout(refreshAndSchedule, REFRESH_INTERVAL_MS - elapsedMs);
     }
 
     refreshAndSchedule();

@@ -7,7 +7,7 @@ export type SkippableClock = Clock & { skipTime(durationMs: number): void };
 export function createSkippableClock(): SkippableClock {
   let skippedMs = 0;
   return {
-    getCurrentDate: systemClock.getCurrentDate,
+    ...systemClock,
     getMonotonicMs: () => systemClock.getMonotonicMs() + skippedMs,
     skipTime(durationMs) {
       skippedMs += durationMs;

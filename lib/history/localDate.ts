@@ -10,7 +10,7 @@ const EPOCH_WEEKDAY = 4;
 
 export const DAYS_PER_WEEK = 7;
 
-/** The calendar day of `date` in the device's current time zone. */
+/** The calendar day of `date`'s local fields. For today, use the clock: it follows a zone change. */
 export function getLocalDate(date: Date): LocalDate {
   return lightFormat(date, 'yyyy-MM-dd');
 }

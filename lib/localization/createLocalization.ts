@@ -6,6 +6,8 @@ import type { TranslationKey } from '@/locales/types';
 
 import type { Locale } from './resolveLocale';
 
+const MS_PER_MINUTE = 60_000;
+
 const DATE_STYLES = {
   weekdayInitial: { weekday: 'narrow' },
   weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
@@ -47,19 +49,20 @@ export function createLocalization(locale: Locale): Localization {
       return typeof value === 'number' ? formatNumber(value) : value;
     });
 
-  // Constructing a format costs milliseconds on Android. A format keeps the time zone of its
-  // construction, so the current UTC offset is part of the key.
-  const dateFormats = new Map<string, Intl.DateTimeFormat>();
+  // Constructing a format costs milliseconds on Android.
+  const dateFormats = new Map<DateStyle, Intl.DateTimeFormat>();
   function formatDate(date: Date, style: DateStyle): string {
-    const cacheKey = `${style} ${date.getTimezoneOffset()}`;
     const format =
-      dateFormats.get(cacheKey) ??
+      dateFormats.get(style) ??
       new Intl.DateTimeFormat(locale.languageTag, {
         ...DATE_STYLES[style],
         hourCycle: getHourCycle(locale),
+        timeZone: 'UTC',
       });
-    dateFormats.set(cacheKey, format);
-    return format.format(date);
+    dateFormats.set(style, format);
+    // The local fields are formatted as UTC. After travel, a format's own time zone can differ from
+    // that of `Date`, which would move a local midnight to the previous day.
+    return format.format(date.getTime() - date.getTimezoneOffset() * MS_PER_MINUTE);
   }
 
   return { ...locale, t: (key, values) => i18n.t(key, values), formatNumber, formatDate };

@@ -4,6 +4,7 @@ import { createFakeClipRecorder } from '@/dev/fakes/clipRecorder';
 import { createFakeClipStorage } from '@/dev/fakes/clipStorage';
 import { createFakeStorage } from '@/dev/fakes/storage';
 import { createSession, createStorageRows } from '@/dev/storedRecords';
+import { systemClock } from '@/services/device/clock';
 import { createRecordingController } from '@/store/clipRecording';
 import { selectClips, selectPendingClip } from '@/store/clips';
 import { createAppStore } from '@/store/createStore';
@@ -18,7 +19,7 @@ const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
 
 /** A checkpointed session whose recording has not started. */
 async function createRecordingSession() {
-  const clock = { getCurrentDate: () => new Date(), getMonotonicMs: () => performance.now() };
+  const clock = systemClock;
   const clipStorage = createFakeClipStorage();
   const clipRecorder = createFakeClipRecorder({ clock, clipStorage });
   let idCount = 0;

@@ -1,6 +1,10 @@
+import { parseISO } from 'date-fns/parseISO';
+
 import { createLocalization } from '@/lib/localization/createLocalization';
 import { formatDuration } from '@/lib/localization/formatDuration';
 import { resolveLocale } from '@/lib/localization/resolveLocale';
+
+import { restoreTimeZone, setIntlTimeZone, setTimeZone } from '../support/timeZone';
 
 function createDevice(languageTags, fields = {}) {
   return { languageTags, firstWeekday: null, uses24HourClock: null, ...fields };
@@ -80,6 +84,36 @@ describe('createLocalization', () => {
     const { t } = createDeviceLocalization('en-GB');
     const text = t('storage.preview.dateRange', { firstDate: '%{lastDate} $&', lastDate: 'end' });
     expect(text).toBe('%{lastDate} $& – end');
+  });
+});
+
+describe('a calendar day keeps its date', () => {
+  afterEach(restoreTimeZone);
+
+  test.each(['Pacific/Pago_Pago', 'America/Los_Angeles', 'Asia/Kathmandu', 'Pacific/Kiritimati'])(
+    'in %s',
+    (timeZone) => {
+      setTimeZone(timeZone);
+      const { formatDate } = createDeviceLocalization('en-GB');
+      expect(formatDate(parseISO('2027-01-11'), 'long')).toBe('11 January 2027');
+    },
+  );
+
+  test("after travel to a zone whose winter offset is the previous zone's summer offset", () => {
+    setTimeZone('Europe/London');
+    const { formatDate } = createDeviceLocalization('en-GB');
+    formatDate(parseISO('2026-07-01'), 'long');
+
+    setTimeZone('Europe/Paris');
+
+    expect(formatDate(parseISO('2027-01-11'), 'long')).toBe('11 January 2027');
+  });
+
+  test('while Date and Intl are in different time zones', () => {
+    setTimeZone('Asia/Tokyo');
+    setIntlTimeZone('America/Los_Angeles');
+    const { formatDate } = createDeviceLocalization('en-GB');
+    expect(formatDate(parseISO('2027-01-11'), 'long')).toBe('11 January 2027');
   });
 });
 

@@ -4,6 +4,7 @@ import { createFakeNetwork } from '@/dev/fakes/network';
 import { createFakeStorage } from '@/dev/fakes/storage';
 import { createSession, createStorageRows, type StoredRecords } from '@/dev/storedRecords';
 import type { Session } from '@/lib/history/types';
+import { systemClock } from '@/services/device/clock';
 import type { PickedFile } from '@/services/fileExchange';
 import type { Services } from '@/services/types';
 import { createAppStore, type RootState } from '@/store/createStore';
@@ -17,7 +18,11 @@ export const TODAY = '2026-03-18';
 /** A store on `rows` that has not loaded yet, with the services that the store uses. */
 export function createTestStore(rows: Record<string, string> = {}, clipFileUris: string[] = []) {
   const clipFiles = new Set(clipFileUris);
-  const clock = { date: new Date(`${TODAY}T12:00`), getCurrentDate: () => clock.date };
+  const clock = {
+    ...systemClock,
+    date: new Date(`${TODAY}T12:00`),
+    getCurrentDate: () => clock.date,
+  };
   const services = {
     clock,
     storage: createFakeStorage(rows),

@@ -1,5 +1,3 @@
-import { runInThisContext } from 'node:vm';
-
 import { completeOnboarding, setDailyGoal } from '@/store/settings';
 import {
   selectBestStreak,
@@ -20,19 +18,13 @@ import {
   TODAY,
   type TestStore,
 } from './createTestStore';
+import { restoreTimeZone, setIntlTimeZone, setTimeZone } from '../support/timeZone';
 
-// Jest gives tests a copy of `process.env`; only the real one changes the time zone.
-const realEnvironment: NodeJS.ProcessEnv = runInThisContext('process.env');
-const originalTimeZone = realEnvironment.TZ;
-
-afterEach(() => {
-  if (originalTimeZone === undefined) delete realEnvironment.TZ;
-  else realEnvironment.TZ = originalTimeZone;
-});
+afterEach(restoreTimeZone);
 
 /** Returns the local date of `instant` in `timeZone`. */
 function setClock(store: TestStore, instant: string, timeZone: string) {
-  realEnvironment.TZ = timeZone;
+  setTimeZone(timeZone);
   store.clock.date = new Date(instant);
   return store.dispatch(refreshToday());
 }
@@ -72,6 +64,13 @@ describe('streaks', () => {
     setClock(store, '2026-03-20T00:00Z', 'UTC');
     expect(store.select(selectCurrentStreak)).toBe(0);
   });
+});
+
+it("takes today from the device's time zone while Date keeps the previous one", async () => {
+  const store = await loadRecords();
+  setClock(store, '2026-03-16T18:00-07:00', 'Asia/Tokyo');
+  setIntlTimeZone('America/Los_Angeles');
+  expect(store.dispatch(refreshToday())).toBe('2026-03-16');
 });
 
 it('files a session across midnight under its start date', async () => {

@@ -9,6 +9,7 @@ import { createFakeNetwork } from '@/dev/fakes/network';
 import { createFakePoseSource } from '@/dev/fakes/poseSource';
 import { createFakeStorage } from '@/dev/fakes/storage';
 import { createFakeWatchBridge } from '@/dev/fakes/watchBridge';
+import { systemClock } from '@/services/device/clock';
 
 /** Tests read the camera's state from this view's props. */
 function TestPreview(props) {
@@ -17,7 +18,7 @@ function TestPreview(props) {
 
 /** Fakes and spies for every service. The clock follows Jest's fake timers. */
 export function createTestServices(storageRows = {}) {
-  const clock = { getCurrentDate: () => new Date(), getMonotonicMs: () => performance.now() };
+  const clock = { ...systemClock };
   const releaseWakeLock = jest.fn();
   const clipStorage = createFakeClipStorage();
   return {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createFakeWatchBridge } from '@/dev/fakes/watchBridge';
+import { systemClock } from '@/services/device/clock';
 import { deleteSession, editSessionCount, selectSessionById } from '@/store/sessions';
 import { selectCurrentStreak, selectLifetimeTotal } from '@/store/statistics';
 import { loadStoredData } from '@/store/storedData';
@@ -15,7 +16,7 @@ import {
   waitForIdle,
 } from '../store/createTestStore';
 
-const clock = { getCurrentDate: () => new Date(), getMonotonicMs: () => 0 };
+const clock = { ...systemClock, getMonotonicMs: () => 0 };
 
 function createRun(count, localDate = TODAY) {
   return {
