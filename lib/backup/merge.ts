@@ -78,16 +78,24 @@ export function mergeSessions(history: History, backupSessions: Backup['sessions
   };
 }
 
-/** The local log is kept from its first date on; the backup supplies the dates before it. */
+/**
+ * The local entry wins on a date that both logs have. Backup entries after the last local one are
+ * dropped, because they would replace the current goal.
+ */
 export function mergeGoalLogs(
   localLog: readonly GoalLogEntry[],
   backupLog: readonly GoalLogEntry[],
 ): GoalLogEntry[] {
-  const firstLocalDate = localLog[0]?.localDate;
-  const earlierEntries = backupLog
-    .filter(({ localDate }) => firstLocalDate === undefined || localDate < firstLocalDate)
-    .sort((first, second) => Date.parse(first.localDate) - Date.parse(second.localDate));
-  return [...earlierEntries, ...localLog];
+  const lastLocalDate = localLog[localLog.length - 1]?.localDate;
+  const earlierEntries = backupLog.filter(
+    ({ localDate }) => lastLocalDate === undefined || localDate < lastLocalDate,
+  );
+  const entriesByDate = new Map(
+    [...earlierEntries, ...localLog].map((entry) => [entry.localDate, entry]),
+  );
+  return Array.from(entriesByDate.values()).sort(
+    (first, second) => Date.parse(first.localDate) - Date.parse(second.localDate),
+  );
 }
 
 /** Keeps every title of both lists, with its earliest date. */

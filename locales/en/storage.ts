@@ -54,8 +54,9 @@ export const storage = {
     unreadable:
       'The file could not be opened. If it is stored in the cloud, download it to this phone first.',
     truncated:
-      'The file is cut off or damaged. Copy it to this phone again, or export a new backup.',
-    foreign: 'This is not a Senbon backup. Look for a file whose name starts with “senbon-backup”.',
+      'The file is cut off or damaged. Copy it to this phone again, or export a new backup. If you saved it from an editor, save it again as UTF-8.',
+    foreign:
+      'This is not a Senbon backup. Look for a file whose name starts with “senbon-backup”. If you saved that file from an editor, save it again as UTF-8.',
     newerVersion: 'A newer version of Senbon made this backup. Update the app, then import it.',
     invalid: 'The backup has a missing or impossible value. Use a copy that has not been edited.',
   },

@@ -1,5 +1,7 @@
 import { createSampleHistory } from '@/dev/sampleHistory';
 import { createClip } from '@/dev/storedRecords';
+import type { BackupRefusal } from '@/lib/backup/format';
+import { en } from '@/locales/en';
 import { applyBackup, exportBackup, pickBackup } from '@/store/backup';
 import { selectClips } from '@/store/clips';
 import { deleteSession, editSessionCount, selectSessionById } from '@/store/sessions';
@@ -118,6 +120,15 @@ describe('picking a file', () => {
     expect(store.storage.writes).toEqual([]);
   });
 
+  it.each([
+    ['with a byte order mark', `\ufeff${fixtureText}`],
+    ['without a byte order mark', fixtureText],
+  ])('asks for UTF-8 when a file is UTF-16 %s', async (_description, text) => {
+    const decodedText = Buffer.from(text, 'utf16le').toString('utf8');
+    const { cause } = (await pickText(await loadRecords(), decodedText)) as BackupRefusal;
+    expect(en.storage.refusal[cause]).toContain('UTF-8');
+  });
+
   it('names the first invalid field', async () => {
     const result = await pickText(await loadRecords(), replaceSessionFields({ count: '50' }));
     expect(result).toMatchObject({ fieldPath: 'sessions.1.count' });
@@ -212,6 +223,24 @@ describe('merging', () => {
     await importText(store, fixtureText);
     expect(store.select(selectDayTotal, '2026-01-31').goal).toBe(150);
     expect(store.select(selectDayTotal, TODAY).goal).toBe(50);
+  });
+
+  it('takes the later goals of a newer backup after an older one was imported', async () => {
+    const olderLog = [{ localDate: '2026-01-01', goal: 150 }];
+    const newerLog = [...olderLog, { localDate: '2026-02-01', goal: 500 }];
+    const store = await loadRows({});
+    store.dispatch(completeOnboarding(50));
+
+    await importText(store, replaceFields({ goalLog: olderLog }));
+    await importText(store, replaceFields({ goalLog: newerLog }));
+
+    expect(store.select(selectDayTotal, '2026-02-15').goal).toBe(500);
+  });
+
+  it("keeps this phone's current goal when the backup has a later one", async () => {
+    const store = await loadRecords({ goalLog: [{ localDate: '2026-01-01', goal: 100 }] });
+    await importText(store, replaceFields({ goalLog: [{ localDate: '2026-02-01', goal: 500 }] }));
+    expect(store.select(selectDayTotal, TODAY).goal).toBe(100);
   });
 
   it("takes the backup's share title when this phone has none", async () => {
