@@ -8,6 +8,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/them
 import { useColors } from '@/hooks/useColors';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useScreenPadding } from '@/hooks/useScreenPadding';
+import { useServices } from '@/services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { retryFailedWrites, selectHasWriteFailure } from '@/store/storedData';
 
@@ -15,6 +16,7 @@ import { retryFailedWrites, selectHasWriteFailure } from '@/store/storedData';
 const MAX_TEXT_SCALE = 1.4;
 
 function Banner(): ReactElement {
+  const { appLifecycle } = useServices();
   const dispatch = useAppDispatch();
   const colors = useColors();
   const padding = useScreenPadding();
@@ -24,6 +26,12 @@ function Banner(): ReactElement {
   const title = t(`storage.writeFailure.${hasRetryFailed ? 'repeatedTitle' : 'title'}`);
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+
+  // The system may terminate the app in the background, and the user may return with space freed.
+  useEffect(
+    () => appLifecycle.subscribe(() => void dispatch(retryFailedWrites())),
+    [appLifecycle, dispatch],
+  );
 
   async function retryWrites(): Promise<void> {
     setIsRetrying(true);

@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { TITLES } from '@/constants/titles';
 
-// These schemas check types only: format checks make a ten-year history several times slower to
-// load. `lib/backup` adds formats and ranges for imported files.
+// These schemas check little more than types: zod's format checks make a ten-year history several
+// times slower to load. `lib/backup` adds formats and ranges for imported files.
 
 export const titleIdSchema = z.enum(TITLES.map(({ id }) => id));
 const cameraFacingSchema = z.enum(['front', 'rear']);
@@ -11,6 +11,11 @@ const cameraFacingSchema = z.enum(['front', 'rear']);
 /** Several times faster than `z.array(z.number())`, and buckets are most of the stored values. */
 function isNumberArray(value: unknown): boolean {
   return Array.isArray(value) && value.every(Number.isFinite);
+}
+
+/** A session without a calendar day would count in the totals and appear on no day. */
+function isParsableDate(value: unknown): boolean {
+  return typeof value === 'string' && /^\d{4}-\d\d-\d\d$/.test(value) && !isNaN(Date.parse(value));
 }
 
 export const sessionSchema = z.object({
@@ -24,7 +29,7 @@ export const sessionSchema = z.object({
   edited: z.boolean(),
   camera: cameraFacingSchema.nullable(),
   clipId: z.string().nullable(),
-  localDate: z.string(),
+  localDate: z.custom<string>(isParsableDate),
   activeDurationMs: z.number(),
   paceBucketCounts: z.custom<number[]>(isNumberArray),
 });

@@ -209,6 +209,18 @@ describe('storage failures', () => {
     expect(getStoredSettings(services).voiceOn).toBe(false);
   });
 
+  test('a failed write is retried when the app goes to the background', async () => {
+    const services = await openSettings();
+    services.storage.faults.write = 'rejected';
+    await pressControl('switch', 'Voice');
+
+    services.storage.faults.write = 'none';
+    act(() => services.appLifecycle.setForeground(false));
+    await advanceTime();
+
+    expect(getStoredSettings(services).voiceOn).toBe(false);
+  });
+
   test('a failed read shows the retry screen, and Try again opens the records', async () => {
     const { storage } = await renderApp({
       records: RECORDS,

@@ -105,6 +105,7 @@ describe('a failed load', () => {
   it.each([
     ['an empty row', '', 'corrupt'],
     ['a row of the wrong shape', '{"version":1,"data":{"sessions":[{}],"clips":[]}}', 'corrupt'],
+    ['a damaged date', rows[FEBRUARY_KEY]!.replace(/("localDate":"\d+)-/, '$1#'), 'corrupt'],
     ['a row from a newer version', '{"version":2,"data":[]}', 'newerVersion'],
   ])('reports the cause for %s', async (_description, text, expectedCause) => {
     const store = await loadRows({ ...rows, [FEBRUARY_KEY]: text });
