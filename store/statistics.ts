@@ -113,8 +113,12 @@ export const selectStatisticsWithPending = createSelector(
 export const selectCurrentStreakWithPending = (state: RootState): number =>
   selectStatisticsWithPending(state).currentStreak;
 
-export function selectTodayTotalWithPending(state: RootState): number {
-  const { session } = state.pending;
-  const pendingCount = session?.localDate === selectToday(state) ? session.correctedCount : 0;
-  return selectTodayTotal(state) + pendingCount;
+/** Today, unless a session is pending: that session keeps its own date after midnight. */
+export const selectPracticeDate = (state: RootState): LocalDate =>
+  state.pending.session?.localDate ?? selectToday(state);
+
+/** Punches on the date of `selectPracticeDate`, including those of the pending session. */
+export function selectTotalWithPending(state: RootState): number {
+  const pendingCount = state.pending.session?.correctedCount ?? 0;
+  return selectTotalOnDate(state, selectPracticeDate(state)) + pendingCount;
 }

@@ -6,8 +6,11 @@ import { SheetScreen } from '@/components/ui/SheetScreen';
 import { Text } from '@/components/ui/Text';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppSelector } from '@/store/hooks';
-import { selectCurrentStreakWithPending, selectTodayTotalWithPending } from '@/store/statistics';
-import { selectToday } from '@/store/today';
+import {
+  selectCurrentStreakWithPending,
+  selectPracticeDate,
+  selectTotalWithPending,
+} from '@/store/statistics';
 
 import { getCaptureSize } from './cardImage';
 import { CardPreview } from './CardPreview';
@@ -18,8 +21,8 @@ import { useShareTitle } from './useShareTitle';
 
 export function ShareCardScreen(): ReactElement {
   const { t } = useLocalization();
-  const localDate = useAppSelector(selectToday);
-  const punchCount = useAppSelector(selectTodayTotalWithPending);
+  const localDate = useAppSelector(selectPracticeDate);
+  const punchCount = useAppSelector(selectTotalWithPending);
   const streakDayCount = useAppSelector(selectCurrentStreakWithPending);
   const { availableIds, selectedId, selectTitle } = useShareTitle();
   const cardRef = useRef<View>(null);

@@ -242,6 +242,15 @@ describe('Summary', () => {
     ).toBeOnTheScreen();
   });
 
+  test("after midnight, the share card shows the session's own date", async () => {
+    await openSummary(3, { records: { sessions: [sessionBelowGoal] }, now: `${TODAY}T23:59:30` });
+    await advanceTime(30_000);
+
+    await pressButton('Share card');
+
+    expect(screen.getByLabelText(/^Card preview, 101 punches/)).toBeOnTheScreen();
+  });
+
   test('closing the share card returns to the summary', async () => {
     await openSummary(3);
 

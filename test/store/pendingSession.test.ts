@@ -12,7 +12,7 @@ import {
   selectCurrentStreakWithPending,
   selectLifetimeTotal,
   selectTodayTotal,
-  selectTodayTotalWithPending,
+  selectTotalWithPending,
 } from '@/store/statistics';
 import { selectEarnedTitles, selectProvisionalTitles } from '@/store/titles';
 
@@ -53,7 +53,7 @@ describe('filing', () => {
     const { store, session } = await startSessionWithClip(12);
     await store.dispatch(filePendingSession());
     store.dispatch(checkpointSession(session));
-    expect(store.select(selectTodayTotalWithPending)).toBe(12);
+    expect(store.select(selectTotalWithPending)).toBe(12);
   });
 });
 
@@ -111,7 +111,7 @@ describe('provisional results', () => {
   it('counts the pending session only in the selectors that ask for it', async () => {
     const store = await checkpointThirdDay();
     expect(store.select(selectTodayTotal)).toBe(0);
-    expect(store.select(selectTodayTotalWithPending)).toBe(80);
+    expect(store.select(selectTotalWithPending)).toBe(80);
     expect(store.select(selectCurrentStreak)).toBe(2);
     expect(store.select(selectCurrentStreakWithPending)).toBe(3);
   });
