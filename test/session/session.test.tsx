@@ -266,6 +266,28 @@ describe('feedback', () => {
     await startSession(services, 3);
     expect(countSounds(services, 'celebration')).toBe(0);
   });
+
+  test('a goal that a watch run passes mid-session is celebrated at the next punch', async () => {
+    const services = await renderApp();
+    const person = await startSession(services, 2);
+    const run = createSession({ id: 'run', localDate: TODAY, count: 120 });
+
+    act(() => {
+      services.watchBridge.setLinked(true);
+      services.watchBridge.finishSession({ ...run, sessionId: services.idGenerator.createUuid() });
+    });
+    await playFrames(services, person.punchAlternately(2));
+
+    expect(countSounds(services, 'celebration')).toBe(1);
+  });
+
+  test('a goal that was met before the session is not celebrated', async () => {
+    const services = await renderApp({
+      records: { sessions: [createSession({ id: 'earlier', localDate: TODAY, count: 120 })] },
+    });
+    await startSession(services, 1);
+    expect(countSounds(services, 'celebration')).toBe(0);
+  });
 });
 
 describe('the record', () => {

@@ -10,13 +10,12 @@ import { useColors } from '@/hooks/useColors';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useServices } from '@/services/ServicesContext';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useAppStore } from '@/store/hooks';
 import { markGoalCelebrated, selectLastCelebrationDate } from '@/store/settings';
 
 import type { CounterRunner } from '../counterRunner';
 import { useCounterEvents } from '../useCounter';
 import { useSound } from '../useSound';
-
 import { useSessionDay } from './useSessionDay';
 
 const CELEBRATION_DURATION_MS = 2400;
@@ -26,16 +25,18 @@ const CONFETTI_COUNT = 50;
 /** True for a moment after the punch that reaches the goal, at most once a day. */
 function useIsCelebrating(counter: CounterRunner): boolean {
   const { haptics } = useServices();
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const playSound = useSound();
   const day = useSessionDay();
-  const lastCelebrationDate = useAppSelector(selectLastCelebrationDate);
+  const [wasGoalMetAtStart] = useState(day.goalMet);
   const [isCelebrating, setIsCelebrating] = useState(false);
 
   useCounterEvents(counter, (event) => {
-    if (event.type !== 'punch' || day.total + event.total !== day.goal) return;
-    if (lastCelebrationDate === day.localDate) return;
-    dispatch(markGoalCelebrated(day.localDate));
+    // A watch run that arrives mid-session can take the total past the goal between two punches.
+    if (event.type !== 'punch' || wasGoalMetAtStart || day.total + event.total < day.goal) return;
+    // Read from the store, because several punches can be counted before the next render.
+    if (selectLastCelebrationDate(store.getState()) === day.localDate) return;
+    store.dispatch(markGoalCelebrated(day.localDate));
     playSound('celebration');
     haptics.play('success');
     setIsCelebrating(true);
