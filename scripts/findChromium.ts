@@ -7,7 +7,7 @@ export function findChromium(): string {
     process.env.CHROMIUM_PATH ??
     (process.env.PATH ?? '')
       .split(path.delimiter)
-      .map((directory) => path.join(directory, 'chromium'))
+      .map((directory: string) => path.join(directory, 'chromium'))
       .find(existsSync);
   if (!executablePath) throw new Error('chromium is not on PATH, and CHROMIUM_PATH is not set.');
   return executablePath;
