@@ -15,6 +15,8 @@ const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, which is half of a small machine.
+  maxWorkers: '100%',
   projects: [
     {
       // Logic without React Native starts several times faster in the plain Node environment.

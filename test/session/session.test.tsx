@@ -18,6 +18,7 @@ import {
 
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: async () => {},
+  setIsAudioActiveAsync: async () => {},
   createAudioPlayer: jest.fn(() => ({ addListener: () => {}, play: () => {} })),
 }));
 

@@ -14,7 +14,7 @@ export async function playFrames(services: TestServices, frames) {
   await advanceTime();
 }
 
-/** For thousands of frames, when what the screen shows between them does not matter. */
+/** Faster, for when what the screen shows between the frames does not matter. */
 export async function playFramesInOneRender(services: TestServices, frames) {
   act(() => frames.forEach((frame) => emitFrameOnTime(services, frame)));
   await advanceTime();
@@ -29,8 +29,8 @@ export function createPerson(services: TestServices, options = {}) {
 export async function startSession(services: TestServices, punchCount = 0) {
   await pressButton('Start');
   const person = createPerson(services);
-  await playFrames(services, person.holdZeroPose());
-  await playFrames(services, person.punchAlternately(punchCount));
+  await playFramesInOneRender(services, person.holdZeroPose());
+  await playFramesInOneRender(services, person.punchAlternately(punchCount));
   return person;
 }
 
