@@ -42,14 +42,8 @@ export const selectCurrentStreak = (state: RootState): number =>
 
 export const selectBestStreak = (state: RootState): number => selectStatistics(state).bestStreak;
 
-export const selectBestDay = (state: RootState): Statistics['bestDay'] =>
-  selectStatistics(state).bestDay;
-
-export const selectFirstPracticeDate = (state: RootState): LocalDate | null =>
-  selectStatistics(state).firstPracticeDate;
-
 /** Punches in the filed sessions of `localDate`. */
-export function selectTotalOnDate(state: RootState, localDate: LocalDate): number {
+function selectTotalOnDate(state: RootState, localDate: LocalDate): number {
   const sessions = state.history[getYearMonth(localDate)]?.sessions ?? [];
   return sumCorrectedCounts(sessions.filter((session) => session.localDate === localDate));
 }

@@ -11,8 +11,6 @@ export type BackupPreview = {
   updatedSessionCount: number;
   /** Punches in the new sessions. */
   newPunchCount: number;
-  /** Punches in all sessions of the backup. */
-  totalPunchCount: number;
   /** Of all sessions in the backup; null when it has none. */
   dateRange: { firstDate: LocalDate; lastDate: LocalDate } | null;
 };
@@ -72,7 +70,6 @@ export function mergeSessions(history: History, backupSessions: Backup['sessions
       presentSessionCount: importedSessions.length - newSessions.length,
       updatedSessionCount: updatedSessions.length,
       newPunchCount: sumCorrectedCounts(newSessions),
-      totalPunchCount: sumCorrectedCounts(importedSessions),
       dateRange: getDateRange(importedSessions),
     },
   };

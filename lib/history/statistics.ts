@@ -10,7 +10,6 @@ export type Statistics = {
   bestStreak: number;
   /** The earliest day with the highest total. */
   bestDay: { localDate: LocalDate; total: number } | null;
-  firstPracticeDate: LocalDate | null;
 };
 
 export function getPracticeDays(sessions: readonly Session[]): PracticeDay[] {
@@ -42,8 +41,7 @@ function getStreaks(
 }
 
 export function getStatistics(practiceDays: readonly PracticeDay[], today: LocalDate): Statistics {
-  const firstDay = practiceDays[0];
-  let bestDay = firstDay;
+  let bestDay = practiceDays[0];
   let lifetimeTotal = 0;
   for (const day of practiceDays) {
     lifetimeTotal += day.total;
@@ -55,7 +53,6 @@ export function getStatistics(practiceDays: readonly PracticeDay[], today: Local
     bestDay: bestDay
       ? { localDate: getDateOfDayIndex(bestDay.dayIndex), total: bestDay.total }
       : null,
-    firstPracticeDate: firstDay ? getDateOfDayIndex(firstDay.dayIndex) : null,
   };
 }
 

@@ -38,7 +38,6 @@ function getExpectedStatistics(sessions: Session[]) {
     currentStreak: countDaysBack(sessions, TODAY) || countDaysBack(sessions, shiftDate(TODAY, -1)),
     bestStreak: Math.max(0, ...dates.map((date) => countDaysBack(sessions, date))),
     bestDay: bestDate ? { localDate: bestDate, total: highestTotal } : null,
-    firstPracticeDate: dates[0] ?? null,
   };
 }
 
