@@ -24,6 +24,7 @@ export function SheetScreen({ title, dismissal, footer, children }: Props): Reac
       <Sheet style={{ marginTop: padding.top, paddingBottom: footer ? padding.bottom : 0 }}>
         <NavigationHeader title={title} dismissal={dismissal} />
         <ScrollView
+          keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,
             { paddingBottom: footer ? SPACING.sm : padding.bottom + SPACING.sm },
