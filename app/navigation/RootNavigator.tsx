@@ -47,15 +47,13 @@ export function RootNavigator(): ReactElement {
             <Stack.Group screenOptions={slideUp}>
               <Stack.Screen name="ShareCard" component={ShareCardScreen} />
               <Stack.Screen name="PlacementGuide" component={PlacementGuideScreen} />
-              <Stack.Screen name="ClipPlayer" component={ClipPlayerScreen} />
             </Stack.Group>
             <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
             {/* The back swipe would compete with the scrubber. */}
-            <Stack.Screen
-              name="Compare"
-              component={CompareScreen}
-              options={{ gestureEnabled: false }}
-            />
+            <Stack.Group screenOptions={{ gestureEnabled: false }}>
+              <Stack.Screen name="ClipPlayer" component={ClipPlayerScreen} options={slideUp} />
+              <Stack.Screen name="Compare" component={CompareScreen} />
+            </Stack.Group>
             <Stack.Screen name="Backup" component={BackupScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
             <Stack.Screen name="Notices" component={NoticesScreen} />
