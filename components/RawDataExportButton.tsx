@@ -9,7 +9,7 @@ import { exportRawData } from '@/store/storedData';
 export function RawDataExportButton({
   variant,
 }: {
-  variant: 'link' | 'translucent';
+  variant: 'secondary' | 'translucent';
 }): ReactElement {
   const { t } = useLocalization();
   const { status, exportFile } = useFileExport(exportRawData);

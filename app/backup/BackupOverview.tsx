@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { RawDataExportButton } from '@/components/RawDataExportButton';
 import { Button } from '@/components/ui/Button';
 import { SheetScreen } from '@/components/ui/SheetScreen';
 import { Text } from '@/components/ui/Text';
@@ -10,6 +9,7 @@ import { useLocalization } from '@/hooks/useLocalization';
 
 import { BackupCard } from './BackupCard';
 import { ExportCard } from './ExportCard';
+import { SetAsideRecordsCard } from './SetAsideRecordsCard';
 
 type Props = { isPicking: boolean; onPickFile: () => void };
 
@@ -34,17 +34,11 @@ export function BackupOverview({ isPicking, onPickFile }: Props): ReactElement {
           onPress={onPickFile}
         />
       </BackupCard>
-      <View style={styles.rawData}>
-        <RawDataExportButton variant="link" />
-        <Text variant="caption" color="textMuted" align="center">
-          {t('storage.backup.rawDataDescription')}
-        </Text>
-      </View>
+      <SetAsideRecordsCard />
     </SheetScreen>
   );
 }
 
 const styles = StyleSheet.create({
   introduction: { padding: SPACING.xs },
-  rawData: { marginTop: 'auto', paddingHorizontal: SPACING.xs },
 });

@@ -1,9 +1,8 @@
 export const storage = {
   exportFailed:
     'The file could not be exported. Check that this phone has free space and try again.',
-  exportRawData: 'Export raw data',
-  rawDataExportFailed:
-    'The raw data could not be read or exported. Restart the phone and try again.',
+  exportRawData: 'Save a recovery file',
+  rawDataExportFailed: 'The recovery file could not be created. Restart the phone and try again.',
   backup: {
     title: 'Backup',
     introduction:
@@ -17,10 +16,11 @@ export const storage = {
     export: 'Export backup',
     exported: 'Backup file created. If you did not save or send it, export it again.',
     importTitle: 'Restore from a file',
-    importDescription: 'Adds the sessions that this phone lacks. You see a preview first.',
+    importDescription: 'Adds any sessions missing from this phone, after a preview',
     import: 'Import backup',
-    rawDataDescription:
-      'For repairs only: everything as stored, including records that were set aside. It cannot be imported.',
+    setAsideTitle: 'Records set aside',
+    setAsideDescription:
+      'Senbon could not read some records, so a backup leaves them out. A recovery file keeps them for repair, but cannot be imported.',
   },
   preview: {
     title: 'Import this backup?',
@@ -69,17 +69,17 @@ export const storage = {
     corrupt: {
       title: 'Some records are damaged',
       message:
-        'Part of your practice log cannot be read. Nothing has been changed. Export the raw data to keep a copy of all of it.',
+        'Part of your practice log cannot be read. Nothing has been changed. Save a recovery file to keep a copy of all of it.',
     },
     newerVersion: {
       title: 'Your records need a newer Senbon',
       message:
         'A newer version of the app saved them. Nothing has been changed. Update Senbon to open them.',
     },
-    continue: 'Continue with what is readable',
+    continue: 'Continue with the rest',
     continueQuestion: 'Continue without some records?',
     continueMessage:
-      'Records that cannot be read are set aside and left out of your calendar and totals. They stay on this phone, in the raw data.',
+      'Records that cannot be read are set aside and left out of your calendar and totals. They stay on this phone, and you can save them later from Backup.',
     continueConfirm: 'Set aside and continue',
   },
   writeFailure: {

@@ -3,8 +3,9 @@ import type { storage as english } from '../en/storage';
 export const storage: typeof english = {
   exportFailed:
     'ファイルを書き出せませんでした。端末の空き容量を確認して、もう一度お試しください。',
-  exportRawData: '生データを書き出す',
-  rawDataExportFailed: '生データを書き出せませんでした。端末を再起動して、もう一度お試しください。',
+  exportRawData: '復旧用ファイルを保存',
+  rawDataExportFailed:
+    '復旧用ファイルを作成できませんでした。端末を再起動して、もう一度お試しください。',
   backup: {
     title: 'バックアップ',
     introduction:
@@ -20,8 +21,9 @@ export const storage: typeof english = {
     importTitle: 'ファイルから復元',
     importDescription: 'この端末にない記録を追加します。先に内容を確認できます。',
     import: 'バックアップを読み込む',
-    rawDataDescription:
-      '修復用です。退避した記録も含め、保存内容をそのまま書き出します。バックアップとしては読み込めません。',
+    setAsideTitle: '読み取れなかった記録',
+    setAsideDescription:
+      'バックアップには含まれません。復旧用ファイルに残せますが、そのままでは読み込めません。',
   },
   preview: {
     title: '読み込みますか？',
@@ -72,7 +74,7 @@ export const storage: typeof english = {
     corrupt: {
       title: '記録の一部が壊れています',
       message:
-        '稽古の記録に読み取れない部分があります。記録は変更していません。生データを書き出すと、すべての控えを残せます。',
+        '稽古の記録に読み取れない部分があります。記録は変更していません。復旧用ファイルを保存すると、すべての控えを残せます。',
     },
     newerVersion: {
       title: 'Senbonの更新が必要です',
@@ -82,8 +84,8 @@ export const storage: typeof english = {
     continue: '読み取れる記録だけで続ける',
     continueQuestion: 'このまま続けますか？',
     continueMessage:
-      '読み取れない記録は退避され、カレンダーや累計には含まれなくなります。生データとしてこの端末に残ります。',
-    continueConfirm: '退避して続ける',
+      '読み取れない記録は、カレンダーや累計から除かれます。この端末には残るので、あとで「バックアップ」から保存できます。',
+    continueConfirm: '除いて続ける',
   },
   writeFailure: {
     title: '保存できていません',

@@ -73,6 +73,8 @@ test('the banner of a failed write leaves a live session usable', async ({ app, 
   await app.open({ history: 'empty', storage: 'unwritable' });
   await app.pressButton(t('practice.start'));
   await app.expectText(t('storage.writeFailure.title'));
+  // A session with no count has no Discard button.
+  await expect(page.getByLabel(t('session.live.count', { count: '' }))).toHaveText(/^[1-9]/);
   await app.capture('write-failure-live');
 
   await app.pressButton(t('session.live.end'));
@@ -101,4 +103,10 @@ test('damaged records can be exported as raw data', async ({ app, page }) => {
 
   await app.pressButton(t('storage.recovery.continue'));
   await app.capture('recovery-continue');
+
+  await app.pressButton(t('storage.recovery.continueConfirm'));
+  await app.openTab('Settings');
+  await app.pressButton(t('storage.backup.title'));
+  await page.getByText(t('storage.exportRawData')).scrollIntoViewIfNeeded();
+  await app.capture('backup-set-aside');
 });

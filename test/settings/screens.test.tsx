@@ -237,10 +237,20 @@ describe('storage failures', () => {
   test('continuing past a damaged month opens the other months', async () => {
     await renderApp({ storageRows: { ...createStorageRows(RECORDS), [DECEMBER_KEY]: '{"vers' } });
 
-    await pressButton('Continue with what is readable');
+    await pressButton('Continue with the rest');
     await pressButton('Set aside and continue');
 
     expect(screen.getByLabelText('Lifetime: 25')).toBeOnTheScreen();
+  });
+
+  test('Backup offers a recovery file once a month has been set aside', async () => {
+    await renderApp({ storageRows: { ...createStorageRows(RECORDS), [DECEMBER_KEY]: '{"vers' } });
+    await pressButton('Continue with the rest');
+    await pressButton('Set aside and continue');
+
+    await openBackup();
+
+    expect(screen.getByRole('button', { name: 'Save a recovery file' })).toBeOnTheScreen();
   });
 
   test('records of a newer version can be exported as raw data', async () => {
@@ -248,7 +258,7 @@ describe('storage failures', () => {
     const services = await renderApp({ storageRows });
     expect(screen.getByText('Your records need a newer Senbon')).toBeOnTheScreen();
 
-    await pressButton('Export raw data');
+    await pressButton('Save a recovery file');
 
     expect(JSON.parse(getSharedText(services)).rows).toEqual(storageRows);
   });
