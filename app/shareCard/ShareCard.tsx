@@ -65,7 +65,7 @@ export function ShareCard({ content, width }: Props): ReactElement {
             <TitleName titleId={titleId} color="white" kanjiColor="gold" {...getTextProps(21)} />
           </View>
         )}
-        <View style={{ gap: 4 * scale }}>
+        <View style={{ gap: 10 * scale }}>
           <FittedNumber
             value={punchCount}
             maxWidth={(titleId ? 272 : 240) * scale}
