@@ -2,6 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { StartSessionButton } from '@/components/StartSessionButton';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
@@ -15,7 +16,6 @@ import { selectToday } from '@/store/today';
 
 import { CardHeading } from './CardHeading';
 import { SessionRow } from './SessionRow';
-import { StartSessionButton } from './StartSessionButton';
 
 export function DayCard({ localDate }: { localDate: LocalDate }): ReactElement {
   const { t, formatDate } = useLocalization();

@@ -32,8 +32,6 @@ export const DayCell = memo(function DayCell({
   const date = parseISO(day.localDate);
   const isToday = day.localDate === today;
   const isUpcoming = day.localDate > today && day.total === 0;
-  // A day that met its goal has a dark tile in both themes.
-  const todayBadgeColor = day.goalMet ? colors.cream : colors.accentFill;
 
   const labelParts = [
     isToday && t('calendar.today'),
@@ -43,8 +41,8 @@ export const DayCell = memo(function DayCell({
   ];
 
   function getTextColor(): ColorName {
-    if (day.goalMet) return isToday ? 'indigoDark' : 'white';
-    if (isToday) return 'onAccentFill';
+    // A day that met its goal has a dark tile in both themes.
+    if (day.goalMet) return 'white';
     return isUpcoming ? 'textMuted' : 'text';
   }
 
@@ -61,20 +59,22 @@ export const DayCell = memo(function DayCell({
           !isUpcoming && { backgroundColor: colors[`shade${getShadeLevel(day)}`] },
         ]}
       >
-        <View style={isToday && [styles.todayBadge, { backgroundColor: todayBadgeColor }]}>
-          <Text
-            variant="bodyStrong"
-            color={getTextColor()}
-            weight={isUpcoming ? '500' : '700'}
-            maxFontSizeMultiplier={1.2}
-            style={styles.dayNumber}
-          >
-            {date.getDate()}
-          </Text>
-        </View>
+        <Text
+          variant="bodyStrong"
+          color={getTextColor()}
+          weight={isUpcoming ? '500' : '700'}
+          maxFontSizeMultiplier={1.2}
+          style={styles.dayNumber}
+        >
+          {date.getDate()}
+        </Text>
         {day.goalMet && <GoalMark style={styles.goalMark} />}
       </View>
-      {isSelected && <View style={[styles.selectionRing, { borderColor: colors.accentFill }]} />}
+      {(isSelected || isToday) && (
+        <View
+          style={[styles.ring, !isSelected && styles.todayRing, { borderColor: colors.accentFill }]}
+        />
+      )}
     </Touchable>
   );
 });
@@ -89,18 +89,12 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   dayNumber: { lineHeight: 18 },
-  todayBadge: {
-    minWidth: 28,
-    alignItems: 'center',
-    paddingHorizontal: 4,
-    borderRadius: RADIUS.pill,
-    paddingVertical: 1,
-  },
   goalMark: { position: 'absolute', bottom: 3 },
-  selectionRing: {
+  ring: {
     position: 'absolute',
     inset: -1,
     borderWidth: 2,
     borderRadius: RADIUS.control + TILE_INSET + 1,
   },
+  todayRing: { borderWidth: 1.5, borderStyle: 'dashed' },
 });

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { StartSessionButton } from '@/components/StartSessionButton';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useLocalization } from '@/hooks/useLocalization';
-
-import { StartSessionButton } from './StartSessionButton';
 
 export function EmptyLogCard(): ReactElement {
   const { t } = useLocalization();

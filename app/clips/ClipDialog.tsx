@@ -21,13 +21,11 @@ export function ClipDialog({ clip, onRename, onDelete, onClose }: Props): ReactE
   const localization = useLocalization();
   const { t } = localization;
   const [step, setStep] = useState<'options' | 'rename' | 'deletion'>('options');
-  const cancelButton = <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />;
 
   if (step === 'rename') {
     return (
       <Dialog title={t('clips.rename.title')} onDismiss={onClose}>
-        <RenameForm clip={clip} onSubmit={onRename} />
-        {cancelButton}
+        <RenameForm clip={clip} onSubmit={onRename} onCancel={onClose} />
       </Dialog>
     );
   }
@@ -41,7 +39,7 @@ export function ClipDialog({ clip, onRename, onDelete, onClose }: Props): ReactE
         onDismiss={onClose}
       >
         <Button variant="destructive" label={t('common.delete')} onPress={onDelete} />
-        {cancelButton}
+        <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
       </Dialog>
     );
   }

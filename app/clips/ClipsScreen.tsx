@@ -19,7 +19,9 @@ import { useClipSelection } from './useClipSelection';
 import { useUsedBytes } from './useUsedBytes';
 
 /** In screen heights. A small window keeps few thumbnails in memory and in the extraction queue. */
-const RENDER_WINDOW_SIZE = 7;
+const RENDER_WINDOW_SIZE = 5;
+/** Fills the tallest phone. */
+const INITIAL_ROW_COUNT = 8;
 
 export function ClipsScreen(): ReactElement {
   const dispatch = useAppDispatch();
@@ -49,6 +51,7 @@ export function ClipsScreen(): ReactElement {
             onOpenOptions={setDialogClip}
           />
         )}
+        initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={RENDER_WINDOW_SIZE}
         ListHeaderComponent={<ClipsHeader clipCount={clips.length} usedBytes={usedBytes} />}
         ListFooterComponent={canCompare ? null : <ClipsGuidance hasClip={clips.length > 0} />}

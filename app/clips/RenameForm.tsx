@@ -1,15 +1,15 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
+import { FormButtons } from '@/components/FormButtons';
 import { TextField } from '@/components/ui/TextField';
 import { useLocalization } from '@/hooks/useLocalization';
 import { getDefaultClipName } from '@/lib/clips/clipText';
 import type { Clip } from '@/lib/history/types';
 import { MAX_CLIP_LABEL_LENGTH } from '@/store/clips';
 
-type Props = { clip: Clip; onSubmit: (label: string) => void };
+type Props = { clip: Clip; onSubmit: (label: string) => void; onCancel: () => void };
 
-export function RenameForm({ clip, onSubmit }: Props): ReactElement {
+export function RenameForm({ clip, onSubmit, onCancel }: Props): ReactElement {
   const localization = useLocalization();
   const { t } = localization;
   const [label, setLabel] = useState(clip.label);
@@ -34,7 +34,7 @@ export function RenameForm({ clip, onSubmit }: Props): ReactElement {
         onChangeText={setLabel}
         onSubmitEditing={submitLabel}
       />
-      <Button label={t('common.save')} isDisabled={isTooLong} onPress={submitLabel} />
+      <FormButtons isSaveDisabled={isTooLong} onSave={submitLabel} onCancel={onCancel} />
     </>
   );
 }

@@ -69,11 +69,11 @@ export function Comparison({ leftClip, rightClip, onRetry }: Props): ReactElemen
         ))}
       </View>
       <View style={styles.note}>
-        {!canAlignOnPunch([leftClip, rightClip]) && (
-          <Text variant="caption" color="onBackgroundMuted" align="center">
-            {t('clips.compare.unaligned')}
-          </Text>
-        )}
+        <Text variant="caption" color="onBackgroundMuted" align="center">
+          {t(
+            `clips.compare.${canAlignOnPunch([leftClip, rightClip]) ? 'offsetHint' : 'unaligned'}`,
+          )}
+        </Text>
       </View>
       <PlaybackControls playback={playback} />
     </>

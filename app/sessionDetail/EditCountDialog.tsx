@@ -1,10 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { FormButtons } from '@/components/FormButtons';
 import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
-import { SPACING } from '@/constants/theme';
 import { useLocalization } from '@/hooks/useLocalization';
 import {
   EDITED_COUNT_RANGE,
@@ -56,21 +54,7 @@ export function EditCountDialog({ session, onClose }: Props): ReactElement {
         onChangeText={changeText}
         onSubmitEditing={saveCount}
       />
-      <View style={styles.actions}>
-        <Button
-          variant="secondary"
-          label={t('common.cancel')}
-          onPress={onClose}
-          style={styles.action}
-        />
-        <Button label={t('common.save')} onPress={saveCount} style={styles.action} />
-      </View>
+      <FormButtons onSave={saveCount} onCancel={onClose} />
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  // One row, so that Save stays above the keypad on a small phone.
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  action: { flexGrow: 1 },
-});

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
+import { FormButtons } from '@/components/FormButtons';
 import { GoalPicker } from '@/components/GoalPicker';
-import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -29,8 +29,7 @@ function DailyGoalDialog({ initialGoal, onClose }: DialogProps): ReactElement {
       onDismiss={onClose}
     >
       <GoalPicker initialGoal={initialGoal} onChange={setGoal} />
-      <Button label={t('common.save')} isDisabled={goal === null} onPress={saveGoal} />
-      <Button variant="link" label={t('common.cancel')} onPress={onClose} />
+      <FormButtons isSaveDisabled={goal === null} onSave={saveGoal} onCancel={onClose} />
     </Dialog>
   );
 }

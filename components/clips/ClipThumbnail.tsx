@@ -51,6 +51,7 @@ export function ClipThumbnail({ clip, isCompact = false, style }: Props): ReactE
       style={[styles.frame, { backgroundColor: colors.indigoLight }, style]}
     >
       {thumbnailUri && <Image source={{ uri: thumbnailUri }} style={styles.image} aria-hidden />}
+      {!thumbnailUri && isCompact && <Icon name="film" color="onBackgroundMuted" size={22} />}
       <View
         style={[
           styles.playMark,

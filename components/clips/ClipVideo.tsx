@@ -23,7 +23,9 @@ export function ClipVideo({ player, isLoaded, style }: Props): ReactElement {
         surfaceType="textureView"
         style={styles.video}
       />
-      {!isLoaded && <ActivityIndicator color={colors.white} aria-label={t('common.loading')} />}
+      {!isLoaded && (
+        <ActivityIndicator color={colors.white} accessibilityLabel={t('common.loading')} />
+      )}
     </View>
   );
 }

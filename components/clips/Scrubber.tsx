@@ -28,8 +28,9 @@ export function Scrubber({ playback }: { playback: SyncedPlayback }): ReactEleme
   return (
     <View style={styles.scrubber}>
       <Slider
-        aria-label={localization.t('clips.playback.position')}
-        aria-valuetext={elapsedText}
+        // The slider's native view does not read `aria-*` props.
+        accessibilityLabel={localization.t('clips.playback.position')}
+        accessibilityValue={{ text: elapsedText }}
         value={durationMs > 0 ? elapsedMs / durationMs : 0}
         step={SLIDER_STEP}
         disabled={!isLoaded}

@@ -37,7 +37,7 @@ export const calendar = {
   },
   edit: {
     action: 'Edit count',
-    message: 'Senbon counted %{originalCount}. Totals and streaks follow your number.',
+    message: 'Senbon counted %{originalCount}. Totals and streaks will use your number.',
     field: 'Punches',
     errors: {
       empty: 'Enter the number of punches.',

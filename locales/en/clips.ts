@@ -17,8 +17,7 @@ export const clips = {
   empty: {
     title: 'No clips yet',
     message:
-      'Senbon films the first four punches of each session by itself. Clips have no sound and stay on this phone.',
-    action: 'Start a session',
+      'Senbon automatically films the first four punches of each session. Clips have no sound and stay on this phone.',
   },
   single: {
     title: 'One more to compare',
@@ -38,7 +37,7 @@ export const clips = {
   },
   deletion: {
     title: 'Delete this clip?',
-    message: 'The video is removed from this phone for good. The session and its count stay.',
+    message: 'The video will be permanently deleted. The session and its count stay.',
   },
   playback: {
     play: 'Play',
@@ -53,7 +52,8 @@ export const clips = {
   },
   compare: {
     title: 'Compare',
-    unaligned: 'A clip shows no punch, so both play from the start.',
+    offsetHint: 'Use − and + to line up the punches.',
+    unaligned: 'One clip shows no punch, so both play from the start.',
     earlier: { left: 'Left clip earlier', right: 'Right clip earlier' },
     later: { left: 'Left clip later', right: 'Right clip later' },
   },

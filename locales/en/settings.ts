@@ -9,7 +9,7 @@ export const settings = {
   },
   goal: {
     title: 'Daily goal',
-    message: 'A new goal applies from today. Past days keep their own.',
+    message: 'A new goal applies from today. Past days are not affected.',
   },
   sounds: { title: 'Sounds', description: 'A tick for every punch' },
   voice: { title: 'Voice', description: 'Says the count every 10 punches' },
@@ -31,7 +31,7 @@ export const settings = {
     title: 'Diagnostics',
     description: 'Logs errors and session figures on this phone',
     footer:
-      'Nothing is sent: no diagnostics service is connected. The log holds no video or body positions, and turning Diagnostics off deletes it.',
+      'The log is never sent automatically. It holds no video or body positions, and turning Diagnostics off deletes it.',
     empty: 'No events logged yet',
     export: 'Export log',
     eventCount: { one: '%{count} event', other: '%{count} events' },
@@ -47,7 +47,7 @@ export const settings = {
   },
   notices: {
     title: 'Open-source notices',
-    introduction: 'Senbon is built on this work. Choose an entry to read its licence.',
+    introduction: 'Senbon uses this open-source software. Choose an entry to read its licence.',
   },
   privacy: {
     title: 'Privacy and limits',

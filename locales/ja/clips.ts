@@ -16,7 +16,6 @@ export const clips: typeof english = {
     title: 'クリップがありません',
     message:
       '稽古のたびに、最初の4本を自動で撮影します。音声は録音せず、この端末にだけ保存します。',
-    action: '稽古を始める',
   },
   single: {
     title: 'あと1件で比較できます',
@@ -52,6 +51,7 @@ export const clips: typeof english = {
   },
   compare: {
     title: '比較',
+    offsetHint: '−と＋で突きのタイミングをそろえられます。',
     unaligned: '突きのないクリップがあるため、先頭でそろえています。',
     earlier: { left: '左のクリップを早める', right: '右のクリップを早める' },
     later: { left: '左のクリップを遅らせる', right: '右のクリップを遅らせる' },

@@ -3,7 +3,7 @@ import type { settings as english } from '../en/settings';
 export const settings: typeof english = {
   overline: 'Senbon 千本',
   groups: {
-    practice: 'セッション',
+    practice: '稽古',
     watch: 'ウォッチ',
     display: '表示',
     data: 'データ',
@@ -33,7 +33,7 @@ export const settings: typeof english = {
     title: '診断ログ',
     description: 'エラーと稽古の数値を端末に残す',
     footer:
-      '診断サービスには接続していないため、何も送信されません。ログに映像や体の位置は含まれず、オフにすると削除されます。',
+      'ログが自動で送信されることはありません。映像や体の位置は含まれず、オフにすると削除されます。',
     empty: 'ログはまだありません',
     export: 'ログを書き出す',
     eventCount: { one: '%{count}件', other: '%{count}件' },
