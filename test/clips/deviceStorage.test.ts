@@ -1,3 +1,4 @@
+import { getClipFileUri } from '@/lib/clips/clipFiles';
 import { createClipStorage } from '@/services/device/clipStorage';
 import { saveVideoFrame } from '@/services/device/saveVideoFrame';
 
@@ -11,6 +12,8 @@ jest.mock('expo', () => ({
 jest.mock('@/services/device/saveVideoFrame', () => ({ saveVideoFrame: jest.fn() }));
 jest.mock('expo-file-system/legacy', () => ({
   deleteAsync: async (uri) => mockFileUris.delete(uri),
+  // Both platforms return bare file names.
+  readDirectoryAsync: async () => [...mockFileUris].map((uri) => uri.split('/').pop()),
 }));
 jest.mock('expo-file-system', () => {
   class Entry {
@@ -18,7 +21,7 @@ jest.mock('expo-file-system', () => {
       this.uri = segments.join('/');
     }
     get exists() {
-      return mockFileUris.has(this.uri);
+      return [...mockFileUris].some((uri) => uri === this.uri || uri.startsWith(`${this.uri}/`));
     }
     get parentDirectory() {
       return this;
@@ -43,6 +46,10 @@ beforeEach(() => {
 test('the clip directory is excluded from iCloud backup', async () => {
   await createClipStorage().prepareDirectory();
   expect(mockExcludeFromBackup).toHaveBeenCalledWith('documents/clips');
+});
+
+test('listFiles returns the URIs that clip records hold', async () => {
+  expect(await createClipStorage().listFiles()).toEqual(['a', 'b'].map(getClipFileUri));
 });
 
 test('two requests for one thumbnail extract it once', async () => {

@@ -60,6 +60,7 @@ test('a user exports the diagnostics log', async ({ app, page }) => {
   await app.open({ history: 'empty', storage: 'unwritable' });
   await app.openTab('Settings');
   await page.getByRole('switch', { name: t('settings.diagnostics.title') }).click();
+  await app.expectText(t('storage.writeFailure.title'));
   await app.runAction('Repair storage');
   await app.pressButton(t('storage.writeFailure.retry'));
 
