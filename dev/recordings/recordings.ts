@@ -8,7 +8,7 @@ import restRows from './rest.json';
 import steadyRows from './steady.json';
 import tooFarRows from './tooFar.json';
 
-export type RecordingId = 'steady' | 'fast' | 'rest' | 'coveredLens' | 'long' | 'tooFar';
+type RecordingId = 'steady' | 'fast' | 'rest' | 'coveredLens' | 'long' | 'tooFar';
 
 export type Recording = {
   title: string;

@@ -10,7 +10,7 @@ import type { PixelBuffer, PoseFrame, Size } from './types';
  *     const input = prepareModelInput(tracker, pixelBuffer);
  *     const poseFrame = decodeModelOutputs(tracker, model.runSync([input]), timeMs);
  */
-export type PoseTracker = { cropBuffers: CropBuffers; frameSize: Size; roiTracking: RoiTracking };
+type PoseTracker = { cropBuffers: CropBuffers; frameSize: Size; roiTracking: RoiTracking };
 
 /** Allocates the input tensor. Call it once, on the runtime that processes the frames. */
 export function createPoseTracker(): PoseTracker {

@@ -6,7 +6,7 @@ import { PassThrough, type Readable } from 'node:stream';
 
 import type { PixelBuffer } from '@/lib/pose/types';
 
-export type VideoFrame = { timeMs: number; buffer: PixelBuffer };
+type VideoFrame = { timeMs: number; buffer: PixelBuffer };
 
 /** Larger videos are reduced to about the size of the frames that the phone's camera delivers. */
 const MAX_SIDE = 640;
