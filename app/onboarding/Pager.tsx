@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useLayoutEffect, useRef } from 'react';
 import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -28,6 +28,11 @@ export function Pager({
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const visibleIndexRef = useRef(0);
+
+  // A change of width, as in split screen, would leave the offset between two pages.
+  useLayoutEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: visibleIndexRef.current * width, animated: false });
+  }, [width]);
 
   useEffect(() => {
     // After a swipe the page is already visible, and scrolling would interrupt the gesture.

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { test } from './support/test';
+import { waitForPanel } from './support/waitForPanel';
 
 /** The `steady` recording, which the dev entry replays by default. */
 const RECORDED_PUNCH_COUNT = 20;
@@ -26,8 +27,7 @@ test("a new user's first day", async ({ app, page }) => {
 
   await test.step('onboarding sets a goal', async () => {
     for (const topic of ['placement', 'zeroPose', 'privacy', 'goal'] as const) {
-      const heading = page.getByRole('heading', { name: t(`onboarding.${topic}.title`) });
-      await expect(heading).toBeInViewport({ ratio: 1 });
+      await waitForPanel({ app, page }, topic);
       if (topic === 'goal') await page.getByRole('textbox').fill(String(RECORDED_PUNCH_COUNT));
       await app.pressButton(t('onboarding.next'));
     }
