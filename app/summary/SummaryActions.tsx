@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useScreenPadding } from '@/hooks/useScreenPadding';
+
+/** Discard appears where End was, so it ignores the second tap of a double tap. */
+const DISCARD_DELAY_MS = 500;
 
 type Props = {
   /** Puts the two secondary actions in one row. */
@@ -17,6 +20,12 @@ type Props = {
 export function SummaryActions({ isCompact, onSave, onShare, onDiscard }: Props): ReactElement {
   const { t } = useLocalization();
   const padding = useScreenPadding();
+  const [isDiscardEnabled, setIsDiscardEnabled] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDiscardEnabled(true), DISCARD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <View style={[styles.actions, { paddingBottom: padding.bottom }]}>
@@ -32,6 +41,7 @@ export function SummaryActions({ isCompact, onSave, onShare, onDiscard }: Props)
         <Button
           variant="destructiveLink"
           label={t('summary.discard.action')}
+          isDisabled={!isDiscardEnabled}
           onPress={onDiscard}
           style={styles.secondaryButton}
         />

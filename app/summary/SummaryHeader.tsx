@@ -62,7 +62,7 @@ export function SummaryHeader({ punchCount, day, width, isCompact }: Props): Rea
 const styles = StyleSheet.create({
   header: {
     alignItems: 'center',
-    gap: SPACING.xs,
+    gap: 6,
     paddingHorizontal: SCREEN_GUTTER,
     paddingBottom: SPACING.lg,
   },

@@ -37,6 +37,9 @@ export function SummaryScreen({ navigation }: RootScreenProps<'Summary'>): React
   if (!summary) return <ScreenBackground />;
   const { session, clip, newTitles, day } = summary;
   const isCompact = height < MIN_REGULAR_HEIGHT;
+  // Below the overview, only one card fits in the visible area, and none on a compact screen.
+  const areTitlesFirst = isCompact || newTitles.length > 1;
+  const titleCards = newTitles.map((title) => <NewTitleCard key={title.id} title={title} />);
 
   function openCalendar(): void {
     navigation.popTo('Tabs', { screen: 'Calendar', params: { localDate: session.localDate } });
@@ -57,11 +60,14 @@ export function SummaryScreen({ navigation }: RootScreenProps<'Summary'>): React
           isCompact={isCompact}
         />
         <Sheet>
-          <ScrollView contentContainerStyle={[styles.content, isCompact && styles.compactContent]}>
-            <SessionOverview session={session} clip={clip} />
-            {newTitles.map((title) => (
-              <NewTitleCard key={title.id} title={title} />
-            ))}
+          <ScrollView contentContainerStyle={styles.content}>
+            {areTitlesFirst && titleCards}
+            <SessionOverview
+              session={session}
+              clip={clip}
+              isTall={!isCompact && newTitles.length === 0}
+            />
+            {!areTitlesFirst && titleCards}
           </ScrollView>
           <SummaryActions
             isCompact={isCompact}
@@ -94,6 +100,4 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.sm,
     paddingHorizontal: SCREEN_GUTTER,
   },
-  // New titles come first: below the overview they would be outside the visible area.
-  compactContent: { flexDirection: 'column-reverse' },
 });

@@ -11,13 +11,19 @@ import type { Session } from '@/lib/history/types';
 import { formatDuration } from '@/lib/localization/formatDuration';
 
 const CHART_HEIGHT = 92;
+const TALL_CHART_HEIGHT = 156;
+/** The card's padding, heading and axis, which it also keeps when it has no chart. */
+const RESERVED_HEIGHT = 70;
 
-export function PaceCard({ session }: { session: Session }): ReactElement {
+type Props = { session: Session; isTall: boolean };
+
+export function PaceCard({ session, isTall }: Props): ReactElement {
   const { t } = useLocalization();
   const bucketCounts = session.paceBucketCounts;
+  const chartHeight = isTall ? TALL_CHART_HEIGHT : CHART_HEIGHT;
 
   return (
-    <Card fill="subtleFill" style={styles.card}>
+    <Card fill="subtleFill" style={[styles.card, { minHeight: chartHeight + RESERVED_HEIGHT }]}>
       <Text variant="overline" color="textMuted">
         {t('summary.pace.title')}
       </Text>
@@ -27,7 +33,7 @@ export function PaceCard({ session }: { session: Session }): ReactElement {
           label={t('summary.pace.description', { counts: bucketCounts.join(', ') })}
           startLabel={formatDuration(0)}
           endLabel={formatDuration(session.activeDurationMs)}
-          height={CHART_HEIGHT}
+          height={chartHeight}
         />
       ) : (
         <View style={styles.placeholder}>
@@ -44,7 +50,6 @@ export function PaceCard({ session }: { session: Session }): ReactElement {
 const styles = StyleSheet.create({
   card: {
     flex: 1,
-    minHeight: 162,
     justifyContent: 'space-between',
     gap: SPACING.sm,
     padding: SPACING.md,

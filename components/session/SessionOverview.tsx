@@ -11,10 +11,15 @@ import { formatDuration } from '@/lib/localization/formatDuration';
 
 import { PaceCard } from './PaceCard';
 
-type Props = { session: Session; clip: Clip | null };
+type Props = {
+  session: Session;
+  clip: Clip | null;
+  /** Enlarges the clip and the chart, for a screen with height to spare. */
+  isTall?: boolean;
+};
 
 /** A session's statistics, clip and pace. */
-export function SessionOverview({ session, clip }: Props): ReactElement {
+export function SessionOverview({ session, clip, isTall = false }: Props): ReactElement {
   const { t, formatNumber } = useLocalization();
   const punchesPerMinute = getPunchesPerMinute(session);
   const statistics = [
@@ -33,8 +38,10 @@ export function SessionOverview({ session, clip }: Props): ReactElement {
     <View style={styles.overview}>
       <StatisticsRow statistics={statistics} />
       <View style={styles.row}>
-        {clip && <ClipThumbnail clip={clip} style={styles.thumbnail} />}
-        <PaceCard session={session} />
+        {clip && (
+          <ClipThumbnail clip={clip} style={[styles.thumbnail, isTall && styles.tallThumbnail]} />
+        )}
+        <PaceCard session={session} isTall={isTall} />
       </View>
     </View>
   );
@@ -44,4 +51,5 @@ const styles = StyleSheet.create({
   overview: { gap: SPACING.lg },
   row: { flexDirection: 'row', gap: SPACING.md },
   thumbnail: { width: '29%', borderRadius: RADIUS.button },
+  tallThumbnail: { width: '35%' },
 });

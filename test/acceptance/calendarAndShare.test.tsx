@@ -211,8 +211,17 @@ describe('Summary', () => {
     expect(screen.getByLabelText('Lifetime: 3')).toBeOnTheScreen();
   });
 
+  test('the second tap of a double tap on End does not reach Discard', async () => {
+    await openSummary(3);
+
+    await pressButton('Discard session');
+
+    expect(screen.queryByText('Discard this session?')).toBeNull();
+  });
+
   test('Discard saves nothing', async () => {
     await openSummary(3);
+    await advanceTime(1000);
 
     await pressButton('Discard session');
     await pressButton('Discard');

@@ -139,6 +139,7 @@ describe('recording', () => {
     services.clipRecorder.finishDelayMs = 3000;
     await startSession(services, 2);
     await pressButton('End');
+    await advanceTime(1000);
     await pressButton('Discard session');
     await pressButton('Discard');
     await advanceTime(3000);
