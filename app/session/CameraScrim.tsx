@@ -10,7 +10,7 @@ export function CameraScrim(): ReactElement {
   return (
     <LinearGradient
       colors={[heavyScrim, scrim, transparentBlack, transparentBlack, scrim, heavyScrim]}
-      locations={[0, 0.27, 0.42, 0.68, 0.82, 1]}
+      locations={[0, 0.3, 0.44, 0.63, 0.76, 1]}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 
 import { Text } from './Text';
 
@@ -26,7 +26,7 @@ export function TabHeader({ overline, title, accessory }: Props): ReactElement {
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.xs },
   titleRow: {
-    minHeight: 44,
+    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -1,19 +1,21 @@
 import { type ReactElement, type ReactNode, useCallback, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATION_MS, RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
-import { useScreenPadding } from '@/hooks/useScreenPadding';
 import { ToastContext } from '@/hooks/useToast';
 
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 const TOAST_DURATION_MS = 4000;
 
+/** A toast appears at the top, where it covers neither Start nor a session's hint and controls. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const colors = useColors();
-  const padding = useScreenPadding();
+  const insets = useSafeAreaInsets();
   // An object, so that the same message shown twice restarts the timer.
   const [toast, setToast] = useState<{ message: string } | null>(null);
 
@@ -33,17 +35,18 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       {children}
       {toast && (
         <Animated.View
-          entering={FadeInDown.duration(DURATION_MS.normal)}
+          entering={FadeInUp.duration(DURATION_MS.normal)}
           style={[
             styles.toast,
             {
-              bottom: padding.bottomWithTabBar,
-              backgroundColor: colors.ink,
-              borderColor: colors.onBackgroundDivider,
+              top: insets.top + SPACING.xs,
+              backgroundColor: colors.cream,
+              boxShadow: `0 6px 20px -6px ${colors.scrim}`,
             },
           ]}
         >
-          <Text variant="label" color="white" align="center">
+          <Icon name="info" color="indigoDark" />
+          <Text variant="label" color="indigoDark" style={styles.message}>
             {toast.message}
           </Text>
         </Animated.View>
@@ -57,9 +60,13 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: SCREEN_GUTTER,
     right: SCREEN_GUTTER,
-    padding: SPACING.lg,
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
     borderRadius: RADIUS.button,
-    borderWidth: 1,
     pointerEvents: 'none',
   },
+  message: { flex: 1 },
 });

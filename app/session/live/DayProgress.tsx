@@ -10,7 +10,6 @@ import { formatDuration } from '@/lib/localization/formatDuration';
 import type { CounterRunner } from '../counterRunner';
 import { selectTotalCount } from '../counterSelectors';
 import { useCounterValue } from '../useCounter';
-
 import { useSessionDay } from './useSessionDay';
 
 /** Separate, so that the passing of a second renders nothing else. */

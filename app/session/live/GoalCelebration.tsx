@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ConfettiCannon from 'react-native-confetti-cannon';
 import Animated, { FadeIn, useReducedMotion, ZoomIn } from 'react-native-reanimated';
@@ -9,47 +9,13 @@ import { DURATION_MS, SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useLocalization } from '@/hooks/useLocalization';
-import { useServices } from '@/services/ServicesContext';
-import { useAppStore } from '@/store/hooks';
-import { markGoalCelebrated, selectLastCelebrationDate } from '@/store/settings';
 
 import type { CounterRunner } from '../counterRunner';
-import { useCounterEvents } from '../useCounter';
-import { useSound } from '../useSound';
+import { CELEBRATION_DURATION_MS, useIsCelebrating } from './useIsCelebrating';
 import { useSessionDay } from './useSessionDay';
 
-const CELEBRATION_DURATION_MS = 2400;
 /** Each piece is a view that mounts on the thread that also counts. */
 const CONFETTI_COUNT = 50;
-
-/** True for a moment after the punch that reaches the goal, at most once a day. */
-function useIsCelebrating(counter: CounterRunner): boolean {
-  const { haptics } = useServices();
-  const store = useAppStore();
-  const playSound = useSound();
-  const day = useSessionDay();
-  const [wasGoalMetAtStart] = useState(day.goalMet);
-  const [isCelebrating, setIsCelebrating] = useState(false);
-
-  useCounterEvents(counter, (event) => {
-    // A watch run that arrives mid-session can take the total past the goal between two punches.
-    if (event.type !== 'punch' || wasGoalMetAtStart || day.total + event.total < day.goal) return;
-    // Read from the store, because several punches can be counted before the next render.
-    if (selectLastCelebrationDate(store.getState()) === day.localDate) return;
-    store.dispatch(markGoalCelebrated(day.localDate));
-    playSound('celebration');
-    haptics.play('success');
-    setIsCelebrating(true);
-  });
-
-  useEffect(() => {
-    if (!isCelebrating) return;
-    const timer = setTimeout(() => setIsCelebrating(false), CELEBRATION_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [isCelebrating]);
-
-  return isCelebrating;
-}
 
 /** Covers the camera and leaves the count and the controls, which are drawn after it, in view. */
 export function GoalCelebration({ counter }: { counter: CounterRunner }): ReactElement | null {

@@ -8,7 +8,6 @@ import { useLocalization } from '@/hooks/useLocalization';
 
 import type { CounterRunner } from '../counterRunner';
 import { useCounterValue } from '../useCounter';
-
 import type { TrackingState } from './trackingState';
 
 type Hint = 'firstPunch' | 'resting' | 'returnToView';
@@ -44,5 +43,6 @@ export function LiveHint({ counter, trackingState }: Props): ReactElement | null
 
 const styles = StyleSheet.create({
   panel: { paddingVertical: SPACING.md, paddingHorizontal: SPACING.xs, borderRadius: RADIUS.card },
+  // Seven Japanese characters must fit a line on a screen of 320 points.
   text: { fontSize: 40, lineHeight: 46 },
 });

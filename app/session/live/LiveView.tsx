@@ -15,7 +15,6 @@ import type { CounterRunner } from '../counterRunner';
 import { selectStage } from '../counterSelectors';
 import { useCounterValue } from '../useCounter';
 import type { PauseReason } from '../useSessionPause';
-
 import { DayProgress } from './DayProgress';
 import { GoalCelebration } from './GoalCelebration';
 import { LiveCount } from './LiveCount';

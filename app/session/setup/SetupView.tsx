@@ -11,7 +11,6 @@ import type { CameraFacing } from '@/lib/history/types';
 
 import type { CounterRunner } from '../counterRunner';
 import { useCounterValue } from '../useCounter';
-
 import { ChecklistTile } from './ChecklistTile';
 import { HoldProgress } from './HoldProgress';
 import { selectSetupInstruction } from './setupInstruction';

@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { useLocalization } from '@/hooks/useLocalization';
 
 import { useSpeech } from '../useSpeech';
-
 import type { SetupInstruction } from './setupInstruction';
 
 /** An instruction that changes sooner than this is not spoken, as while the user walks back. */
