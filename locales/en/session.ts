@@ -36,7 +36,7 @@ export const session = {
       lost: 'Out of view',
     },
     hints: {
-      firstPunch: 'Punch right',
+      firstPunch: 'Punch with\nyour right',
       resting: 'Put a fist out\nto continue',
       returnToView: 'Step back\ninto view',
     },
@@ -45,8 +45,8 @@ export const session = {
   paused: {
     title: 'Paused',
     reasons: {
-      user: 'The camera is off. Resume, step back and put a fist out to go on.',
-      interruption: 'Your session was interrupted. Every punch so far is kept.',
+      user: 'The camera is off. To carry on, tap Resume, step back and put a fist out.',
+      interruption: 'Your session was interrupted.\nEvery punch so far is kept.',
       idle: 'No punches for five minutes, so the camera was turned off.',
     },
   },

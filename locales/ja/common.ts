@@ -20,6 +20,6 @@ export const common: typeof english = {
   },
   crash: {
     title: '問題が発生しました',
-    message: 'この画面を表示できませんでした。記録はこの端末に残っています。',
+    message: 'この画面を表示できませんでした。\n記録はこの端末に残っています。',
   },
 };

@@ -6,7 +6,8 @@ export const onboarding: typeof english = {
   guideTitle: '置き方ガイド',
   placement: {
     title: 'スマホを置く',
-    message: '正面2〜3m、腰より少し低い位置に、やや上向きで置きます。両肩と両手首を映しましょう。',
+    message:
+      '正面2〜3m、腰より少し低い位置に、\nやや上向きで置きます。\n両肩と両手首を映しましょう。',
     distance: '2〜3m',
     waist: '腰の高さ',
     tilt: 'やや上向き',
@@ -14,7 +15,7 @@ export const onboarding: typeof english = {
   zeroPose: {
     title: 'ゼロの構えから',
     message:
-      'スマホに向かって左拳を前に出し、右拳を腰に引いて1秒止めます。次の右の突きが1本目です。',
+      'スマホに向かって左拳を前に出し、\n右拳を腰に引いて1秒止めます。\n次の右の突きが1本目です。',
     leftFist: '左拳',
     leftPosition: '前に出す',
     rightFist: '右拳',
@@ -23,16 +24,16 @@ export const onboarding: typeof english = {
   privacy: {
     title: '記録はこの端末に',
     message:
-      'クリップや記録が自動で送信されることはありません。Senbonは本数を数えて記録するアプリで、技術・威力・段位は判定しません。',
+      'クリップや記録は自動送信されません。\n本数を数えて記録するアプリで、\n技術・威力・段位は判定しません。',
   },
   goal: {
     title: '1日の目標を決める',
-    message: 'あとから設定で変更できます。',
+    message: 'あとで変更できます。',
   },
   camera: {
     title: 'カメラで数えます',
     message:
-      'このあと、カメラの使用許可を確認します。カメラが動くのは稽古中だけで、音声は録音しません。',
+      '次に、カメラの使用許可を確認します。\nカメラが動くのは稽古中だけで、\n音声は録音しません。',
     continue: '続ける',
   },
   goalPicker: {

@@ -13,7 +13,7 @@ export const session: typeof english = {
       comeCloser: { title: '近づいて', detail: '遠すぎます' },
       showWrists: { title: '両手を見せて', detail: '両手が映るように' },
       takePose: { title: '左拳を前へ', detail: '右拳は腰に引いて' },
-      holdPose: { title: 'そのまま', detail: '合図のあと右から突きます' },
+      holdPose: { title: 'そのまま', detail: '合図で右から突きます' },
     },
     checklist: {
       shoulders: '両肩',
@@ -39,7 +39,7 @@ export const session: typeof english = {
     },
     hints: {
       firstPunch: '右から突く',
-      resting: '拳を前へ出して\n再開',
+      resting: '拳を出すと\n再開します',
       returnToView: 'カメラの前に\n戻ってください',
     },
     watch: { linked: '接続中', notLinked: '未接続', label: 'ウォッチ：%{state}' },
@@ -47,33 +47,33 @@ export const session: typeof english = {
   paused: {
     title: '一時停止中',
     reasons: {
-      user: 'カメラはオフです。再開したら元の位置に戻り、拳を前へ出してください。',
-      interruption: '稽古が中断されました。ここまでの本数は残っています。',
-      idle: '5分間突きがなかったため、カメラをオフにしました。',
+      user: 'カメラはオフです。\n再開したら元の位置に戻り、\n拳を前へ出してください。',
+      interruption: '稽古が中断されました。\nここまでの本数は残っています。',
+      idle: '5分間突きがなかったため、\nカメラをオフにしました。',
     },
   },
   celebration: { title: '目標達成！', detail: '今日の目標 %{goal}本' },
-  nothingSaved: '突きが0本のため、保存しませんでした。',
+  nothingSaved: '突きが0本のため、保存していません。',
   problems: {
     permissionDenied: {
-      title: 'カメラがオフです',
+      title: 'カメラの許可が必要です',
       message:
-        'Senbonはカメラを使い、この端末の中だけで突きを数えます。設定でカメラへのアクセスを許可してください。カレンダーとウォッチのカウンターは、許可しなくても使えます。',
+        '突きはこの端末の中だけで数えます。\n設定でカメラを許可してください。\nカレンダーとウォッチでの計測は、\n許可しなくても使えます。',
     },
     noCamera: {
-      title: 'カメラが見つかりません',
+      title: 'カメラがありません',
       message:
-        'この端末で使えるカメラがありません。カレンダーとウォッチのカウンターは、カメラがなくても使えます。',
+        '使えるカメラが見つかりません。\nカレンダーとウォッチでの計測は、\nカメラがなくても使えます。',
     },
     modelFailed: {
-      title: 'カウントを開始できません',
+      title: '計測を始められません',
       message:
-        '姿勢検出モデルを読み込めませんでした。もう一度試すか、ほかのアプリを閉じてからSenbonを開き直してください。記録に影響はありません。',
+        '姿勢検出モデルを読み込めません。\nもう一度試すか、ほかのアプリを閉じて\nSenbonを開き直してください。\n記録に影響はありません。',
     },
     cameraFailed: {
       title: 'カメラが停止しました',
       message:
-        'ほかのアプリが使用している可能性があります。そのアプリを閉じて、もう一度お試しください。',
+        'ほかのアプリが使用中のようです。\nそのアプリを閉じてから、\nもう一度お試しください。',
     },
   },
   openSettings: '設定を開く',

@@ -10,20 +10,20 @@ export const summary: typeof english = {
   pace: {
     title: 'ペース',
     description: '区間ごとの本数：%{counts}',
-    tooShort: '時間が短いため、ペースは表示できません',
-    notRecorded: 'この稽古にはペースの記録がありません',
+    tooShort: '時間が短いため\n表示できません',
+    notRecorded: 'ペースの記録は\nありません',
   },
   shareCard: 'シェアカード',
   discard: {
     action: '記録を破棄',
     title: '記録を破棄しますか？',
     message: {
-      one: '今回の%{count}本は保存されません。この操作は取り消せません。',
-      other: '今回の%{count}本は保存されません。この操作は取り消せません。',
+      one: '今回の%{count}本は保存されません。\nこの操作は取り消せません。',
+      other: '今回の%{count}本は保存されません。\nこの操作は取り消せません。',
     },
     messageWithClip: {
-      one: '今回の%{count}本とクリップは保存されません。この操作は取り消せません。',
-      other: '今回の%{count}本とクリップは保存されません。この操作は取り消せません。',
+      one: '今回の%{count}本とクリップは\n保存されません。\nこの操作は取り消せません。',
+      other: '今回の%{count}本とクリップは\n保存されません。\nこの操作は取り消せません。',
     },
     confirm: '破棄する',
   },

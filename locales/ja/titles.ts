@@ -45,10 +45,10 @@ export const titles: typeof english = {
   earnedCount: '%{titleCount}個中%{earnedCount}個を獲得',
   newTitle: '新しい称号',
   newTitleLabel: '新しい称号：%{name}、%{requirement}',
-  earnedOn: '%{date}に獲得',
+  earnedOn: '%{date} 獲得',
   earnedLabel: '%{name}、%{requirement}、%{date}に獲得',
   sharedLabel: '%{name}、%{requirement}、%{date}に獲得、シェアカードに表示中',
   lockedLabel: '%{name}、未獲得、%{progress}',
-  setShareTitle: 'シェアカードに使う',
+  setShareTitle: 'カードに載せる',
   clearShareTitle: 'カードから外す',
 };
