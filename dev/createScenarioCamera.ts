@@ -64,6 +64,7 @@ export function createScenarioCamera(
         isPersonHidden = !isPersonHidden;
       },
       'Skip five minutes': () => clock.skipTime(5 * 60_000),
+      'Skip 1,000 punches': () => skipPunches(1_000),
       'Skip 10,000 punches': () => skipPunches(10_000),
     },
   };

@@ -3,6 +3,15 @@ import { expect } from '@playwright/test';
 import { emulatePhone } from './support/captureScreen';
 import { test } from './support/test';
 
+test('the app shows its mark while the records load', async ({ app, page }) => {
+  // The paused clock keeps the slow read pending.
+  await page.clock.install({ time: 0 });
+  await page.clock.pauseAt(Date.now());
+  await app.open({ history: 'empty', storage: 'slow' });
+  await expect(page.getByLabel(app.t('common.loading'))).toBeVisible();
+  await app.capture('app-loading', { isClockPaused: true });
+});
+
 test('Practice before the first session', async ({ app }) => {
   await app.open({ history: 'empty' });
   await app.expectText(app.t('practice.start'));

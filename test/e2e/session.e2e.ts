@@ -83,6 +83,29 @@ test('five digits fit', async ({ app, page }) => {
   await captureAfter(1000, 'summary-five-digits', app.t('common.save'));
 });
 
+test('setup works with the rear camera', async ({ app, page }) => {
+  const captureAfter = await openCamera({ app, page }, { history: 'months' });
+  await app.pressButton(app.t('session.setup.switchToRear'));
+  await captureAfter(1900, 'setup-rear', app.t('session.setup.instructions.holdPose.title'));
+});
+
+test('toasts explain a skipped clip and an empty session', async ({ app, page }) => {
+  const captureAfter = await openCamera({ app, page }, { history: 'empty', clips: 'lowStorage' });
+  await app.expectText(app.t('session.setup.instructions.enterView.title'));
+  await captureAfter(2900, 'live-low-storage', app.t('clips.lowStorage'));
+  await app.pressButton(app.t('session.live.end'));
+  await captureAfter(1000, 'practice-nothing-saved', app.t('session.nothingSaved'));
+});
+
+test('the summary lists several new titles', async ({ app, page }) => {
+  const captureAfter = await openCamera({ app, page }, { history: 'empty' });
+  await app.expectText(app.t('session.setup.instructions.enterView.title'));
+  await page.clock.runFor(15_000);
+  await app.runAction('Skip 1,000 punches');
+  await app.pressButton(app.t('session.live.end'));
+  await captureAfter(1000, 'summary-several-titles', app.t('titles.names.stream'));
+});
+
 test('the model is loading', async ({ app, page }) => {
   const captureAfter = await openCamera({ app, page }, { history: 'empty', model: 'slow' });
   await captureAfter(500, 'session-loading', app.t('session.loading'));

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { test } from './support/test';
 
 test('both collections, and the dialogs of an earned and a locked title', async ({ app, page }) => {
@@ -16,7 +18,7 @@ test('both collections, and the dialogs of an earned and a locked title', async 
   await app.pressButton(new RegExp(`^${t('titles.names.hundredDayBloom')}`));
   await app.capture('titles-locked-dialog');
   await app.pressButton(t('common.close'));
-  await app.capture('titles-scrolled');
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 test('Titles before the first session', async ({ app }) => {
