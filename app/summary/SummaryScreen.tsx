@@ -40,6 +40,14 @@ export function SummaryScreen({ navigation }: RootScreenProps<'Summary'>): React
   // Below the overview, only one card fits in the visible area, and none on a compact screen.
   const areTitlesFirst = isCompact || newTitles.length > 1;
   const titleCards = newTitles.map((title) => <NewTitleCard key={title.id} title={title} />);
+  const overview = (
+    <SessionOverview
+      key="overview"
+      session={session}
+      clip={clip}
+      isTall={!isCompact && newTitles.length === 0}
+    />
+  );
 
   function openCalendar(): void {
     navigation.popTo('Tabs', { screen: 'Calendar', params: { localDate: session.localDate } });
@@ -61,13 +69,7 @@ export function SummaryScreen({ navigation }: RootScreenProps<'Summary'>): React
         />
         <Sheet>
           <ScrollView contentContainerStyle={styles.content}>
-            {areTitlesFirst && titleCards}
-            <SessionOverview
-              session={session}
-              clip={clip}
-              isTall={!isCompact && newTitles.length === 0}
-            />
-            {!areTitlesFirst && titleCards}
+            {areTitlesFirst ? [...titleCards, overview] : [overview, ...titleCards]}
           </ScrollView>
           <SummaryActions
             isCompact={isCompact}

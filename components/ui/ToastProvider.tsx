@@ -46,7 +46,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
           ]}
         >
           <Icon name="info" color="indigoDark" />
-          <Text variant="label" color="indigoDark" style={styles.message}>
+          <Text
+            variant="label"
+            color="indigoDark"
+            maxFontSizeMultiplier={1.4}
+            style={styles.message}
+          >
             {toast.message}
           </Text>
         </Animated.View>

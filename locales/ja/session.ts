@@ -53,10 +53,10 @@ export const session: typeof english = {
     },
   },
   celebration: { title: '目標達成！', detail: '今日の目標 %{goal}本' },
-  nothingSaved: '突きが0本のため、保存していません。',
+  nothingSaved: '突きが0本だったため、\n保存しませんでした。',
   problems: {
     permissionDenied: {
-      title: 'カメラの許可が必要です',
+      title: 'カメラが未許可です',
       message:
         '突きはこの端末の中だけで数えます。\n設定でカメラを許可してください。\nカレンダーとウォッチでの計測は、\n許可しなくても使えます。',
     },

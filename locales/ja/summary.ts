@@ -16,14 +16,14 @@ export const summary: typeof english = {
   shareCard: 'シェアカード',
   discard: {
     action: '記録を破棄',
-    title: '記録を破棄しますか？',
+    title: '破棄しますか？',
     message: {
-      one: '今回の%{count}本は保存されません。\nこの操作は取り消せません。',
-      other: '今回の%{count}本は保存されません。\nこの操作は取り消せません。',
+      one: '今回の%{count}本は保存されません。\n元には戻せません。',
+      other: '今回の%{count}本は保存されません。\n元には戻せません。',
     },
     messageWithClip: {
-      one: '今回の%{count}本とクリップは\n保存されません。\nこの操作は取り消せません。',
-      other: '今回の%{count}本とクリップは\n保存されません。\nこの操作は取り消せません。',
+      one: '%{count}本とクリップは\n保存されません。\n元には戻せません。',
+      other: '%{count}本とクリップは\n保存されません。\n元には戻せません。',
     },
     confirm: '破棄する',
   },

@@ -57,6 +57,8 @@ test('a live session shows each tracking state', async ({ app, page }) => {
   await captureAfter(1200, 'live-interrupted', app.t('session.paused.reasons.interruption'));
   await app.pressButton(app.t('session.live.end'));
   await captureAfter(1000, 'summary', app.t('common.save'));
+  // Discard is disabled at first, on a timer.
+  await page.clock.runFor(1000);
   await app.pressButton(app.t('summary.discard.action'));
   await captureAfter(1000, 'summary-discard', app.t('summary.discard.title'));
 });

@@ -5,7 +5,7 @@ import type { CDPSession, Page } from '@playwright/test';
 import { setTextScale } from './textScale';
 
 const CAPTURE_DIRECTORY = path.resolve(__dirname, '../../../.cache/e2e/captures');
-/** Long enough for a layout pass and the longest entrance animation. */
+/** Long enough for a layout pass and the animations that run in JavaScript. */
 const SETTLE_MS = 450;
 
 const PHONES = {
@@ -28,7 +28,10 @@ export async function captureScreen(
   async function saveCapture(variant) {
     // react-native-web reports a layout from a timer.
     if (isClockPaused) await page.clock.runFor(20);
-    await page.screenshot({ path: path.join(CAPTURE_DIRECTORY, `${name}.${variant}.png`) });
+    await page.screenshot({
+      path: path.join(CAPTURE_DIRECTORY, `${name}.${variant}.png`),
+      animations: 'disabled',
+    });
   }
 
   for (const phone of ['small', 'large'] as const) {
