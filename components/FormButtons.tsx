@@ -30,5 +30,5 @@ export function FormButtons({ isSaveDisabled, onSave, onCancel }: Props): ReactE
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, minWidth: '40%' },
 });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { MessageView } from '@/components/ui/MessageView';
 import { useLocalization } from '@/hooks/useLocalization';
-import { describeClip } from '@/lib/clips/clipText';
+import { formatClipTime, getClipName } from '@/lib/clips/clipText';
 import type { Clip } from '@/lib/history/types';
 
 import { useHasClipFile } from './useHasClipFile';
@@ -17,6 +17,7 @@ export function PlaybackFailure({ clip, onRetry }: Props): ReactElement {
   const localization = useLocalization();
   const { t } = localization;
   const hasFile = useHasClipFile(clip);
+  const clipText = `${getClipName(clip, localization)}\n${formatClipTime(clip, localization)}`;
   const cause = hasFile ? 'failed' : 'missing';
 
   return (
@@ -24,7 +25,7 @@ export function PlaybackFailure({ clip, onRetry }: Props): ReactElement {
       <MessageView
         icon="video-off"
         title={t(`clips.playback.${cause}Title`)}
-        message={`${describeClip(clip, localization)}\n\n${t(`clips.playback.${cause}Message`)}`}
+        message={`${clipText}\n\n${t(`clips.playback.${cause}Message`)}`}
         isOnBackground
       >
         {hasFile && <Button variant="cream" label={t('common.retry')} onPress={onRetry} />}

@@ -19,7 +19,7 @@ export const calendar: typeof english = {
   edited: '修正済み',
   sources: { camera: 'カメラ', watch: 'ウォッチ' },
   empty: {
-    title: 'まだ記録がありません',
+    title: '記録がありません',
     message: '稽古をした日に色がつきます。',
   },
   weeks: {
@@ -39,7 +39,7 @@ export const calendar: typeof english = {
   },
   edit: {
     action: '本数を修正',
-    message: '計測時は%{originalCount}本でした。入力した本数で合計と連続日数を計算し直します。',
+    message: '計測時は%{originalCount}本でした。\n合計と連続日数も変わります。',
     field: '本数',
     errors: {
       empty: '本数を入力してください。',
@@ -49,9 +49,10 @@ export const calendar: typeof english = {
   },
   delete: {
     action: '記録を削除',
-    title: '記録を削除しますか？',
-    message: '合計から%{total}本が引かれます。獲得した称号は残ります。この操作は取り消せません。',
+    title: '削除しますか？',
+    message:
+      '合計から%{total}本が引かれます。\n獲得した称号は残ります。\nこの操作は取り消せません。',
     messageWithClip:
-      'クリップも削除され、合計から%{total}本が引かれます。獲得した称号は残ります。この操作は取り消せません。',
+      'クリップも削除され、\n合計から%{total}本が引かれます。\n獲得した称号は残ります。\nこの操作は取り消せません。',
   },
 };

@@ -13,13 +13,12 @@ export const clips: typeof english = {
   fileMissing: '動画がありません',
   lowStorage: '空き容量が200 MB未満のため、今回はクリップを保存しません。',
   empty: {
-    title: 'クリップがありません',
-    message:
-      '稽古のたびに、最初の4本を自動で撮影します。音声は録音せず、この端末にだけ保存します。',
+    title: 'クリップは\nまだありません',
+    message: '最初の4本を自動で撮影します。\n音声は録音せず、\nこの端末にだけ保存します。',
   },
   single: {
     title: 'あと1件で比較できます',
-    message: '次の稽古を終えると、2つのクリップを並べて見られます。',
+    message: '次の稽古を終えると、\n2つを並べて見られます。',
   },
   selection: {
     select: '比較用に選択：%{clip}',
@@ -29,13 +28,13 @@ export const clips: typeof english = {
   },
   options: { open: 'メニュー：%{clip}', rename: '名前を変更', delete: 'クリップを削除' },
   rename: {
-    title: 'クリップの名前を変更',
+    title: '名前を変更',
     field: '名前',
     tooLong: '%{limit}文字以内で入力してください。',
   },
   deletion: {
     title: '削除しますか？',
-    message: '動画はこの端末から削除され、元に戻せません。稽古の記録と本数は残ります。',
+    message: '削除した動画は元に戻せません。\n稽古の記録と本数は残ります。',
   },
   playback: {
     play: '再生',
@@ -44,14 +43,14 @@ export const clips: typeof english = {
     halfSpeed: '0.5倍速',
     position: '再生位置',
     missingTitle: '動画が見つかりません',
-    missingMessage: 'ファイルがこの端末にありません。稽古の記録と本数はそのまま残っています。',
+    missingMessage: 'ファイルがこの端末にありません。\n稽古の記録と本数は残っています。',
     failedTitle: '動画を再生できません',
     failedMessage:
-      'ファイルが壊れている可能性があります。もう一度試しても再生できない場合は、クリップ一覧から削除できます。',
+      'ファイルが壊れているようです。\n何度試しても再生できないときは、\nクリップ一覧から削除できます。',
   },
   compare: {
     title: '比較',
-    offsetHint: '−と＋で突きのタイミングをそろえられます。',
+    offsetHint: '＋と－で突きのタイミングを調整できます。',
     unaligned: '突きのないクリップがあるため、先頭でそろえています。',
     earlier: { left: '左のクリップを早める', right: '右のクリップを早める' },
     later: { left: '左のクリップを遅らせる', right: '右のクリップを遅らせる' },

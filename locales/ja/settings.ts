@@ -11,7 +11,7 @@ export const settings: typeof english = {
   },
   goal: {
     title: '1日の目標',
-    message: '新しい目標は今日から適用されます。過去の日の目標は変わりません。',
+    message: '今日から適用されます。\n過去の目標は変わりません。',
   },
   sounds: { title: '効果音', description: '突き1本ごとに音を鳴らす' },
   voice: { title: '音声', description: '10本ごとに読み上げる' },
@@ -19,19 +19,19 @@ export const settings: typeof english = {
   placementGuide: '置き方ガイド',
   watch: {
     assistance: 'ウォッチで補助',
-    assistanceDescription: 'カメラが手首を見失ったとき、最長3秒間カウントを補う',
+    assistanceDescription: '手首が映らない間も\n最長3秒まで数える',
     connection: '接続',
     linked: '接続中',
     notLinked: '未接続',
-    linkHelp: 'ウォッチでSenbonを開くと接続します',
+    linkHelp: 'ウォッチでSenbonを開いて接続',
   },
-  system: 'システム',
+  system: '自動',
   appearance: { title: '外観', light: 'ライト', dark: 'ダーク' },
   language: { title: '言語', en: 'English', ja: '日本語' },
   backupDescription: '記録の書き出しと読み込み',
   diagnostics: {
     title: '診断ログ',
-    description: 'エラーと稽古の数値を端末に残す',
+    description: 'エラーや稽古の数値を記録',
     footer:
       'ログが自動で送信されることはありません。映像や体の位置は含まれず、オフにすると削除されます。',
     empty: 'ログはまだありません',
@@ -43,7 +43,7 @@ export const settings: typeof english = {
     title: 'すべてのデータをリセット',
     question: 'リセットしますか？',
     message:
-      'この端末の稽古の記録、称号、クリップ、設定をすべて削除します。元には戻せません。記録を残すには、先にバックアップを書き出してください。',
+      '記録、称号、クリップ、設定を\nすべて削除し、元には戻せません。\n記録を残すには、先に\nバックアップしてください。',
     confirm: 'すべて削除',
     failed:
       '一部のデータを削除できませんでした。Senbonを再起動し、設定からもう一度リセットしてください。',
@@ -54,8 +54,8 @@ export const settings: typeof english = {
   },
   privacy: {
     title: 'プライバシーと注意',
-    heading: '稽古の記録はこの端末の中に',
-    summary: 'アカウントも広告も追跡もありません。Senbonは通信なしで動きます。',
+    heading: '記録は端末の中だけ',
+    summary: '登録も広告も追跡もありません。\nSenbonは通信なしで動きます。',
     privacyHeading: 'プライバシー',
     camera: {
       title: 'カメラ',

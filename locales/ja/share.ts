@@ -10,5 +10,5 @@ export const share: typeof english = {
   noTitle: '称号なし',
   noTitlesYet: '称号を獲得すると、カードに載せられます。',
   action: 'シェア',
-  failed: 'シェアできませんでした。もう一度お試しください。',
+  failed: 'シェアできませんでした。\nもう一度お試しください。',
 };

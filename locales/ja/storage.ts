@@ -14,16 +14,16 @@ export const storage: typeof english = {
     punches: '累計の本数',
     titles: '称号',
     exportTitle: 'コピーを保存',
-    exportDescription: '記録・称号・目標を1つのファイルに',
+    exportDescription: '記録・称号・目標をまとめて保存',
     clipsExcluded: 'クリップは含まれません。',
     export: 'バックアップを書き出す',
     exported: 'ファイルを作成しました。保存や送信をしなかった場合は、もう一度書き出してください。',
     importTitle: 'ファイルから復元',
-    importDescription: 'この端末にない記録を追加します。先に内容を確認できます。',
+    importDescription: '内容を確認してから記録に追加',
     import: 'バックアップを読み込む',
     setAsideTitle: '読み取れなかった記録',
     setAsideDescription:
-      'バックアップには含まれません。復旧用ファイルに残せますが、そのままでは読み込めません。',
+      'バックアップには含まれません。修復に備えて保存できますが、読み込みはできません。',
   },
   preview: {
     title: '読み込みますか？',
@@ -44,7 +44,7 @@ export const storage: typeof english = {
       other: '%{count}回の稽古を追加しました。',
     },
     noneAdded: 'このバックアップの内容は、すべて記録に入っています。',
-    unsavedTitle: 'まだ保存されていません',
+    unsavedTitle: '未保存の状態です',
     unsavedMessage:
       '読み込んだ記録を端末に書き込めませんでした。バックアップのファイルは残したまま、空き容量を増やして「再試行」を選んでください。',
   },
@@ -81,8 +81,8 @@ export const storage: typeof english = {
       message:
         '記録は新しいバージョンのアプリで保存されています。記録は変更していません。Senbonを更新すると開けます。',
     },
-    continue: '読み取れる記録だけで続ける',
-    continueQuestion: 'このまま続けますか？',
+    continue: '残りの記録で続ける',
+    continueQuestion: '続けますか？',
     continueMessage:
       '読み取れない記録は、カレンダーや累計から除かれます。この端末には残るので、あとで「バックアップ」から保存できます。',
     continueConfirm: '除いて続ける',
