@@ -240,6 +240,11 @@ describe('Compare', () => {
     expect(getPlayingStates()).toEqual([true, true]);
   });
 
+  test('the scrubber has a label that its native view reads', async () => {
+    await compareClips();
+    expect(screen.getByLabelText('Position')).toHaveProp('accessibilityLabel', 'Position');
+  });
+
   test('the background pauses both players', async () => {
     const services = await compareClips();
     act(() => services.appLifecycle.setForeground(false));

@@ -19,6 +19,10 @@ test('calendar, session detail, edit and delete', async ({ app, page }) => {
   await app.openTab('Calendar');
   await app.capture('calendar');
 
+  await getButtonWith(page, /(19 January|1月19日)/).click();
+  await app.capture('calendar-other-day');
+  await app.pressButton(app.t('calendar.today'));
+
   await getButtonWith(page, app.t('calendar.sources.camera')).click();
   await app.capture('session-detail');
 

@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
+import { createStorageRows } from '@/dev/storedRecords';
+
 import { test } from './support/test';
 
 async function openBackupScreen(app, scenario) {
@@ -103,7 +105,16 @@ test('damaged records can be exported as raw data', async ({ app, page }) => {
 
   await app.pressButton(t('storage.recovery.continue'));
   await app.capture('recovery-continue');
+});
 
+test('Backup offers a recovery file for records that were set aside', async ({ app, page }) => {
+  const { t } = app;
+  await app.open({ history: 'stored' });
+  const storageRows = { ...createStorageRows(), 'senbon:month:2026-12': '{"vers' };
+  await page.evaluate((rows) => Object.assign(localStorage, rows), storageRows);
+  await page.reload();
+
+  await app.pressButton(t('storage.recovery.continue'));
   await app.pressButton(t('storage.recovery.continueConfirm'));
   await app.openTab('Settings');
   await app.pressButton(t('storage.backup.title'));
