@@ -29,6 +29,8 @@ export const MAX_HEIGHT_DIFFERENCE = 0.36;
 export const ZERO_POSE_HOLD_MS = 1000;
 /** Forward reach of the left wrist, in shoulder widths. A raised arm has less. */
 export const ZERO_POSE_MIN_REACH = 0.85;
+/** Up to `maxHeight`, where it is not a rising block, this lead over the right wrist is enough. */
+export const ZERO_POSE_REACH_LEAD = { min: 0.6, maxHeight: 0.2 };
 /** Distance of the elbow below the middle of a straight arm. A middle block has more. */
 export const ZERO_POSE_MAX_ELBOW_DROP = 0.33;
 /** The left wrist of a downward block is lower. */

@@ -64,6 +64,12 @@ test.each([
   expect(counter.getView().status).toBe('calibrating');
 });
 
+test('arms when the model places both wrists too far back', () => {
+  const { counter, person } = startCounter();
+  counter.feed(person.moveArms({ ...extended, reach: 0.5 }, { ...chambered, reach: -0.6 }, 1500));
+  expect(counter.getView().status).toBe('armed');
+});
+
 test('arms when the body hides the chambered wrist', () => {
   const { counter, person } = startCounter();
   counter.feed(person.moveArms(extended, { ...chambered, confidence: 0.2 }, 1500));
