@@ -34,14 +34,17 @@ module.exports = defineConfig([
   { ignores: ['dist', '.cache', '**/.expo', 'ios', 'android', 'coverage'] },
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: {
+      'import/resolver': { typescript: true },
+      // dev/ has its own package.json, so its `@/` imports would otherwise count as packages.
+      'import/internal-regex': '^@/',
+    },
     rules: {
       'import/no-restricted-paths': ['error', { zones: [...layerZones, ...entryPointZones] }],
       'import/order': [
         'error',
         {
           groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
         },

@@ -1,8 +1,9 @@
-import { App } from '@/app/App';
-import { THEME_COLORS } from '@/constants/theme';
 import { getLinkingURL } from 'expo-linking';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { App } from '@/app/App';
+import { THEME_COLORS } from '@/constants/theme';
 
 import { createDevEnvironment } from './createDevEnvironment';
 import { parseScenario } from './scenario';

@@ -1,7 +1,7 @@
-import { THEME_COLORS } from '@/constants/theme';
 import { type ReactElement, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 
+import { THEME_COLORS } from '@/constants/theme';
 
 import { type Scenario, SCENARIO_KEYS, SCENARIO_OPTIONS } from './scenario';
 

@@ -1,9 +1,10 @@
+import { randomUUID } from 'expo-crypto';
+
 import { getLocalDate } from '@/lib/history/localDate';
 import { systemClock } from '@/services/device/clock';
 import { createSoundPlayer } from '@/services/device/soundPlayer';
 import { createSpeechSynthesizer } from '@/services/device/speechSynthesizer';
 import type { Services } from '@/services/types';
-import { randomUUID } from 'expo-crypto';
 
 import { createScenarioCamera } from './createScenarioCamera';
 import { createScenarioClips } from './createScenarioClips';

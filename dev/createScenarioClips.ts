@@ -1,6 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { systemClock } from '@/services/device/clock';
 import type { Services } from '@/services/types';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { getSampleClip, RECORDED_CLIP } from './clips/sampleClips';
 import { createFakeClipRecorder } from './fakes/clipRecorder';

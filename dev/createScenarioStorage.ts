@@ -1,7 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { getDateOfDayIndex, getDayIndex } from '@/lib/history/localDate';
 import type { LocalDate } from '@/lib/history/types';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createFakeStorage, type FakeStorage } from './fakes/storage';
 import { createSampleHistory } from './sampleHistory';

@@ -1,9 +1,9 @@
+import { parseISO } from 'date-fns/parseISO';
 
 import { getDateOfDayIndex, getDayIndex } from '@/lib/history/localDate';
 import { getPracticeDays, getStatistics } from '@/lib/history/statistics';
 import { getNewTitles } from '@/lib/history/titles';
 import type { EarnedTitle, GoalLogEntry, LocalDate, Session } from '@/lib/history/types';
-import { parseISO } from 'date-fns/parseISO';
 
 import { createClip, createSession, type StoredRecords } from './storedRecords';
 

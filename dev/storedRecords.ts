@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 
 import { getYearMonth } from '@/lib/history/localDate';
 import { getPaceBucketCounts } from '@/lib/history/paceBuckets';
@@ -12,7 +13,6 @@ import type {
   Settings,
 } from '@/lib/history/types';
 import { getRows, serializeRow } from '@/store/persistence/rows';
-import { parseISO } from 'date-fns/parseISO';
 
 export type StoredRecords = {
   /** Overrides the defaults; `onboarded` is true unless given. */

@@ -1,10 +1,11 @@
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import type { PoseFrame } from '@/lib/pose/types';
 import type { Camera, CameraPreviewProps } from '@/services/camera';
 
 import type { Recording } from '../recordings/recordings';
-import { useVideoPlayer, VideoView } from 'expo-video';
-import { type ReactElement, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 const POLL_INTERVAL_MS = 16;
 const HELD_FRAME_INTERVAL_MS = 33;

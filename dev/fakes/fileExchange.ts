@@ -1,5 +1,6 @@
-import type { FileExchange } from '@/services/fileExchange';
 import { getDocumentAsync } from 'expo-document-picker';
+
+import type { FileExchange } from '@/services/fileExchange';
 
 function downloadFile(fileName: string, url: string): void {
   const link = document.createElement('a');

@@ -1,6 +1,5 @@
-import path from 'node:path';
-
 import type { CDPSession, Page } from '@playwright/test';
+import path from 'node:path';
 
 import { setTextScale } from './textScale';
 
