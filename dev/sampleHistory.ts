@@ -18,7 +18,7 @@ type SampleHistoryOptions = {
   clipCount?: number;
 };
 
-export type SampleHistory = Required<
+type SampleHistory = Required<
   Pick<StoredRecords, 'settings' | 'sessions' | 'clips' | 'goalLog' | 'earnedTitles'>
 >;
 

@@ -1,7 +1,7 @@
 import type { TitleId } from '@/constants/titles';
 
 /** Coordinates are relative to the emblem's centre. Everything beyond radius 42 is clipped. */
-export type MotifLayer = {
+type MotifLayer = {
   path: string;
   /** Strokes `path`; without it `path` is filled by the even-odd rule. */
   strokeWidth?: number;

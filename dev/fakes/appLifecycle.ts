@@ -1,7 +1,7 @@
 import { createEmitter } from '@/lib/createEmitter';
 import type { AppLifecycle } from '@/services/system';
 
-export type FakeAppLifecycle = AppLifecycle & { setForeground(isForeground: boolean): void };
+type FakeAppLifecycle = AppLifecycle & { setForeground(isForeground: boolean): void };
 
 export function createFakeAppLifecycle(): FakeAppLifecycle {
   const emitter = createEmitter<boolean>();

@@ -1,7 +1,7 @@
 import { createEmitter } from '@/lib/createEmitter';
 import type { Network } from '@/services/system';
 
-export type FakeNetwork = Network & { setOnline(isOnline: boolean): void };
+type FakeNetwork = Network & { setOnline(isOnline: boolean): void };
 
 export function createFakeNetwork(): FakeNetwork {
   const emitter = createEmitter<boolean>();

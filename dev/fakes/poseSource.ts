@@ -2,7 +2,7 @@ import { createEmitter } from '@/lib/createEmitter';
 import type { PoseFrame } from '@/lib/pose/types';
 import type { PoseSource } from '@/services/camera';
 
-export type FakePoseSource = PoseSource & { emitFrame(frame: PoseFrame): void };
+type FakePoseSource = PoseSource & { emitFrame(frame: PoseFrame): void };
 
 export function createFakePoseSource(
   loadModel: PoseSource['loadModel'] = async () => {},

@@ -16,7 +16,7 @@ type FakeWatchBridgeOptions = {
   wrist?: Side;
 };
 
-export type FakeWatchBridge = WatchBridge & {
+type FakeWatchBridge = WatchBridge & {
   /** Everything that reached the watch, oldest first. */
   readonly receivedMessages: PhoneMessage[];
   setLinked(isLinked: boolean): void;

@@ -15,7 +15,7 @@ export type BackupPreview = {
   dateRange: { firstDate: LocalDate; lastDate: LocalDate } | null;
 };
 
-export type SessionMerge = { changedMonths: History; preview: BackupPreview };
+type SessionMerge = { changedMonths: History; preview: BackupPreview };
 
 function getDateRange(sessions: readonly Session[]): BackupPreview['dateRange'] {
   if (sessions.length === 0) return null;

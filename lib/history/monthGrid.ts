@@ -17,7 +17,7 @@ export const MONTHS_PER_YEAR = 12;
 /** Both bounds are inclusive. */
 export type MonthRange = { first: YearMonth; last: YearMonth };
 
-export type ShadeLevel = 0 | 1 | 2 | 3 | 4;
+type ShadeLevel = 0 | 1 | 2 | 3 | 4;
 
 export function shiftMonth(yearMonth: YearMonth, monthCount: number): YearMonth {
   return getYearMonth(getLocalDate(addMonths(parseISO(yearMonth), monthCount)));

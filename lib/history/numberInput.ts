@@ -6,7 +6,7 @@ export const DAILY_GOAL_RANGE: NumberRange = { min: 10, max: 5_000 };
 
 export type NumberRefusalCause = 'empty' | 'notWholeNumber' | 'outOfRange';
 
-export type ParsedNumber =
+type ParsedNumber =
   { status: 'accepted'; value: number } | { status: 'refused'; cause: NumberRefusalCause };
 
 /** A separator must precede exactly three digits, so that `1,5` is not read as 15. */

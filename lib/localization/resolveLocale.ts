@@ -12,7 +12,7 @@ export type Locale = {
   uses24HourClock: boolean | null;
 };
 
-export type DeviceLocale = {
+type DeviceLocale = {
   /** The user's languages, most preferred first. */
   languageTags: readonly string[];
   firstWeekday: Weekday | null;

@@ -8,7 +8,7 @@ const MAX_ROUND_TRIP_MS = 1_000;
 
 type RoundTrip = { durationMs: number; offsetMs: number };
 
-export type ClockSync = {
+type ClockSync = {
   /** Returns true when the round trip was usable and more are needed to fill the window. */
   addResponse(response: Omit<ClockResponseMessage, 'type'>, receivedAtMs: number): boolean;
   /** Returns null until a round trip has completed. */

@@ -13,7 +13,7 @@ const COMMANDS_BY_STATUS: Record<Status, WatchCommand[]> = {
   paused: ['resume', 'end'],
 };
 
-export type CommandFilter = {
+type CommandFilter = {
   setStatus(status: Status, timeMs: number): void;
   /** Accepts a command again only if it answers a state that was sent after its last acceptance. */
   acceptCommand(message: CommandMessage, timeMs: number): boolean;

@@ -1,10 +1,12 @@
-/** Renders the icons and the splash image from assets/images/mark.svg. Needs `chromium` on PATH. */
-import { execFileSync } from 'node:child_process';
+/** Renders the icons and the splash image from assets/images/mark.svg. */
+import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { chromium } from 'playwright-core';
 
-const IMAGE_DIRECTORY = path.join(__dirname, '../../assets/images');
+import { REPOSITORY_DIRECTORY, runCommand } from '../commandLine';
+import { findChromium } from '../findChromium';
+
+const IMAGE_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'assets/images');
 const IMAGE_SIZE_PX = 1024;
 const INDIGO_GRADIENT = 'linear-gradient(#3E4260, #24273F)';
 
@@ -39,8 +41,7 @@ function createIconHtml(markSvg: string, icon: IconSpecification): string {
 
 async function renderIcons(): Promise<void> {
   const markSvg = readFileSync(path.join(IMAGE_DIRECTORY, 'mark.svg'), 'utf8');
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage({
       viewport: { width: IMAGE_SIZE_PX, height: IMAGE_SIZE_PX },
@@ -57,4 +58,4 @@ async function renderIcons(): Promise<void> {
   }
 }
 
-void renderIcons();
+runCommand(renderIcons);

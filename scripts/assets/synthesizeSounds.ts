@@ -2,7 +2,9 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/sounds');
+import { REPOSITORY_DIRECTORY } from '../commandLine';
+
+const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'assets/sounds');
 const SAMPLE_RATE_HZ = 44_100;
 const FADE_OUT_SECONDS = 0.03;
 

@@ -2,7 +2,7 @@
 const MAX_CAPTURE_INTERVAL_MS = 1000;
 
 /** Converts the camera's capture times, which have an unknown origin, to the app's clock. */
-export type CaptureTimeline = {
+type CaptureTimeline = {
   /**
    * `captureMs` is on the camera's clock and `arrivalMs` on the app's. Results never decrease.
    */

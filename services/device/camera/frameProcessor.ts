@@ -7,7 +7,7 @@ import type { PoseFrame } from '@/lib/pose/types';
 
 import { getPixelBuffer } from './frameFormat';
 
-export type FrameProcessorOptions = {
+type FrameProcessorOptions = {
   frameOutput: CameraFrameOutput;
   model: TfliteModel;
   msPerTimestampUnit: number;
