@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { useFileExport } from '@/hooks/useFileExport';
 import { useLocalization } from '@/hooks/useLocalization';
-import { exportRawData } from '@/store/storedData';
+import { exportRawData } from '@/store/rawData';
 
 export function RawDataExportButton({
   variant,

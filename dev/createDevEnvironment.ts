@@ -1,14 +1,15 @@
 import { randomUUID } from 'expo-crypto';
 
-import { getLocalDate } from '@/lib/history/localDate';
 import { systemClock } from '@/services/device/clock';
+import { diagnosticsSink } from '@/services/device/diagnosticsSink';
 import { createSoundPlayer } from '@/services/device/soundPlayer';
 import { createSpeechSynthesizer } from '@/services/device/speechSynthesizer';
 import type { Services } from '@/services/types';
 
 import { createScenarioCamera } from './createScenarioCamera';
 import { createScenarioClips } from './createScenarioClips';
-import { createScenarioRecords, createScenarioStorage } from './createScenarioStorage';
+import { createScenarioRecords } from './createScenarioRecords';
+import { createScenarioStorage } from './createScenarioStorage';
 import { createScenarioWatch } from './createScenarioWatch';
 import { createFakeAppLifecycle } from './fakes/appLifecycle';
 import { createSkippableClock } from './fakes/clock';
@@ -29,9 +30,10 @@ const soundPlayer = createSoundPlayer();
 const speechSynthesizer = createSpeechSynthesizer();
 
 export function createDevEnvironment(scenario: Scenario): DevEnvironment {
+  const today = systemClock.getLocalDate(systemClock.getCurrentDate());
   const { records, clipRecorder, clipStorage } = createScenarioClips(
     scenario,
-    createScenarioRecords(scenario, getLocalDate(systemClock.getCurrentDate())),
+    createScenarioRecords(scenario, today),
   );
   const { storage, clearFaults } = createScenarioStorage(scenario, records);
   const clock = createSkippableClock();
@@ -47,7 +49,7 @@ export function createDevEnvironment(scenario: Scenario): DevEnvironment {
       clipRecorder,
       clipStorage,
       clock,
-      diagnosticsSink: { send: async () => [] },
+      diagnosticsSink,
       fileExchange,
       haptics: { play: () => {} },
       idGenerator: { createUuid: randomUUID },

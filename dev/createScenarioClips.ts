@@ -6,7 +6,7 @@ import type { Services } from '@/services/types';
 import { getSampleClip, RECORDED_CLIP } from './clips/sampleClips';
 import { createFakeClipRecorder } from './fakes/clipRecorder';
 import { createFakeClipStorage, type FakeClipStorage } from './fakes/clipStorage';
-import type { Scenario } from './scenario';
+import { isPersistentScenario, type Scenario } from './scenario';
 import type { StoredRecords } from './storedRecords';
 
 const FILE_LIST_KEY = 'dev:clipFileUris';
@@ -33,8 +33,9 @@ export function createScenarioClips(
   scenario: Scenario,
   records: StoredRecords | null,
 ): ScenarioClips {
-  const isPersistent = scenario.history === 'stored' && scenario.storage === 'working';
-  const clipStorage = isPersistent ? createPersistentClipStorage() : createFakeClipStorage();
+  const clipStorage = isPersistentScenario(scenario)
+    ? createPersistentClipStorage()
+    : createFakeClipStorage();
   const clipRecorder = createFakeClipRecorder({
     clock: systemClock,
     clipStorage,

@@ -1,7 +1,7 @@
-
-import { getLocalDate } from '@/lib/history/localDate';
-import type { WatchBridge } from '@/services/watchBridge';
 import { randomUUID } from 'expo-crypto';
+
+import type { WatchBridge } from '@/lib/watch/types';
+import { systemClock } from '@/services/device/clock';
 
 import { createFakeWatchBridge } from './fakes/watchBridge';
 import type { Scenario } from './scenario';
@@ -22,7 +22,7 @@ export function createScenarioWatch(scenario: Scenario): {
       sessionId: randomUUID(),
       startedAt: startedAt.toISOString(),
       endedAt: new Date().toISOString(),
-      localDate: getLocalDate(startedAt),
+      localDate: systemClock.getLocalDate(startedAt),
     });
   }
 

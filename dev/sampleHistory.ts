@@ -5,7 +5,8 @@ import { getPracticeDays, getStatistics } from '@/lib/history/statistics';
 import { getNewTitles } from '@/lib/history/titles';
 import type { EarnedTitle, GoalLogEntry, LocalDate, Session } from '@/lib/history/types';
 
-import { createClip, createSession, type StoredRecords } from './storedRecords';
+import { createClip, createSession } from './recordFactories';
+import { type StoredRecords } from './storedRecords';
 
 type SampleHistoryOptions = {
   today: LocalDate;

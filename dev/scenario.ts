@@ -25,3 +25,8 @@ export function parseScenario(url: string | null): Scenario {
   });
   return Object.fromEntries(entries) as Scenario;
 }
+
+/** Only this scenario uses the browser's storage. The others never read or change what it holds. */
+export function isPersistentScenario({ history, storage }: Scenario): boolean {
+  return history === 'stored' && storage === 'working';
+}

@@ -1,7 +1,4 @@
-import { parseISO } from 'date-fns/parseISO';
-
 import { getYearMonth } from '@/lib/history/localDate';
-import { getPaceBucketCounts } from '@/lib/history/paceBuckets';
 import { groupSessionsByMonth } from '@/lib/history/records';
 import { DEFAULT_SETTINGS } from '@/lib/history/settings';
 import type {
@@ -59,53 +56,4 @@ export function createStorageRows(records: StoredRecords = {}): Record<string, s
     diagnostics: [],
   });
   return Object.fromEntries(Array.from(rows, ([key, data]) => [key, serializeRow(data)]));
-}
-
-const MS_PER_PUNCH = 700;
-
-/** A consistent session. It starts at 07:00 local time unless `fields` has `startedAt`. */
-export function createSession(
-  fields: Pick<Session, 'id' | 'localDate' | 'count'> & Partial<Session>,
-): Session {
-  const startedAt = fields.startedAt ?? parseISO(`${fields.localDate}T07:00`).toISOString();
-  const activeDurationMs = fields.activeDurationMs ?? fields.count * MS_PER_PUNCH;
-  const punchCount = fields.count + (fields.bridgedCount ?? 0);
-  return {
-    startedAt,
-    endedAt: new Date(Date.parse(startedAt) + activeDurationMs).toISOString(),
-    source: 'camera',
-    bridgedCount: 0,
-    correctedCount: punchCount,
-    edited: false,
-    camera: fields.source === 'watch' ? null : 'front',
-    clipId: null,
-    activeDurationMs,
-    paceBucketCounts:
-      fields.paceBucketCounts ?? createPaceBucketCounts(punchCount, activeDurationMs),
-    ...fields,
-  };
-}
-
-/** The pace falls slightly over the session. */
-function createPaceBucketCounts(punchCount: number, activeDurationMs: number): number[] {
-  const punchTimesMs = Array.from(
-    { length: punchCount },
-    (_, index) => activeDurationMs * (index / punchCount) ** 1.12,
-  );
-  return getPaceBucketCounts(punchTimesMs, activeDurationMs);
-}
-
-/** A clip of `session`, with the file `clips/<clip id>.mp4`. */
-export function createClip(session: Session, fields: Partial<Clip> = {}): Clip {
-  const id = fields.id ?? `clip-${session.id}`;
-  return {
-    id,
-    sessionId: session.id,
-    fileUri: `clips/${id}.mp4`,
-    durationMs: 4_000,
-    createdAt: session.startedAt,
-    label: '',
-    firstPunchOffsetMs: 800,
-    ...fields,
-  };
 }

@@ -1,3 +1,5 @@
+import type { WatchBridge } from '@/lib/watch/types';
+
 import type { Camera, PoseSource } from './camera';
 import type { ClipRecorder } from './clipRecorder';
 import type { ClipStorage } from './clipStorage';
@@ -6,7 +8,6 @@ import type { Haptics, SoundPlayer, SpeechSynthesizer } from './feedback';
 import type { FileExchange } from './fileExchange';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { AppLifecycle, Clock, IdGenerator, Network, WakeLock } from './system';
-import type { WatchBridge } from './watchBridge';
 
 /** Everything that needs hardware or differs in tests. An entry point hands it to `App`. */
 export type Services = {

@@ -10,8 +10,8 @@ import type { Services } from '@/services/types';
 
 import { createPersistence, type Persistence } from './persistence/createPersistence';
 import type { RootState } from './slices/rootReducer';
-import { reportWriteResult } from './storedData';
 import { refreshToday } from './today';
+import { reportWriteResult } from './writing';
 
 export type { RootState };
 

@@ -37,19 +37,11 @@ export const selectStatistics = createSelector([selectPracticeDays, selectToday]
 export const selectLifetimeTotal = (state: RootState): number =>
   selectStatistics(state).lifetimeTotal;
 
-export const selectCurrentStreak = (state: RootState): number =>
-  selectStatistics(state).currentStreak;
-
-export const selectBestStreak = (state: RootState): number => selectStatistics(state).bestStreak;
-
 /** Punches in the filed sessions of `localDate`. */
 function selectTotalOnDate(state: RootState, localDate: LocalDate): number {
   const sessions = state.history[getYearMonth(localDate)]?.sessions ?? [];
   return sumCorrectedCounts(sessions.filter((session) => session.localDate === localDate));
 }
-
-export const selectTodayTotal = (state: RootState): number =>
-  selectTotalOnDate(state, selectToday(state));
 
 const selectDayTotals = createSelector(
   [

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppSelector } from '@/store/hooks';
-import { selectHasWriteFailure } from '@/store/storedData';
+import { selectHasWriteFailure } from '@/store/writing';
 
 import { ImportMessage } from './ImportMessage';
 

@@ -14,6 +14,7 @@ import { SPACING } from '@/constants/theme';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useScreenPadding } from '@/hooks/useScreenPadding';
+import { clampValue } from '@/lib/clampValue';
 import { useAppSelector } from '@/store/hooks';
 import { selectDayTotal, selectStatistics } from '@/store/statistics';
 import { selectToday } from '@/store/today';
@@ -38,7 +39,7 @@ export function PracticeScreen(): ReactElement {
   const { currentStreak, bestStreak, lifetimeTotal, bestDay } = useAppSelector(selectStatistics);
 
   const availableHeight = height - padding.top - padding.bottomWithTabBar - RESERVED_HEIGHT;
-  const ringSize = Math.max(MIN_RING_SIZE, Math.min(availableHeight, MAX_RING_SIZE));
+  const ringSize = clampValue(availableHeight, MIN_RING_SIZE, MAX_RING_SIZE);
   const streakText =
     width < MIN_WIDTH_FOR_STREAK_UNIT
       ? formatNumber(currentStreak)

@@ -4,7 +4,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useToast } from '@/hooks/useToast';
 import { useAppDispatch } from '@/store/hooks';
-import { resetAllData } from '@/store/storedData';
+import { resetAllData } from '@/store/reset';
 
 import { ActionRow } from './ActionRow';
 

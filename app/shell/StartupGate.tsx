@@ -5,7 +5,7 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { StorageRecoveryScreen } from '@/app/storage/StorageRecoveryScreen';
 import { FONT_SOURCES } from '@/constants/typography';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { loadStoredData, selectLoadStatus } from '@/store/storedData';
+import { loadStoredData, selectLoadStatus } from '@/store/loading';
 
 import { LoadingScreen } from './LoadingScreen';
 

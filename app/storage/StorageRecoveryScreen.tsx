@@ -6,7 +6,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { MessageScreen } from '@/components/ui/MessageScreen';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { loadStoredData, selectLoadFailureCause, setAsideRejectedRows } from '@/store/storedData';
+import { loadStoredData, selectLoadFailureCause, setAsideRejectedRows } from '@/store/loading';
 
 const CAUSE_ICONS = {
   unreadable: 'hard-drive',

@@ -10,7 +10,7 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { useScreenPadding } from '@/hooks/useScreenPadding';
 import { useServices } from '@/services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { retryFailedWrites, selectHasWriteFailure } from '@/store/storedData';
+import { flushWrites, selectHasWriteFailure } from '@/store/writing';
 
 /** The banner takes its height from the screen above it, so its text grows less. */
 const MAX_TEXT_SCALE = 1.4;
@@ -29,13 +29,13 @@ function Banner(): ReactElement {
 
   // The system may terminate the app in the background, and the user may return with space freed.
   useEffect(
-    () => appLifecycle.subscribe(() => void dispatch(retryFailedWrites())),
+    () => appLifecycle.subscribe(() => void dispatch(flushWrites())),
     [appLifecycle, dispatch],
   );
 
   async function retryWrites(): Promise<void> {
     setIsRetrying(true);
-    const isWritten = await dispatch(retryFailedWrites());
+    const isWritten = await dispatch(flushWrites());
     setHasRetryFailed(!isWritten);
     setIsRetrying(false);
   }

@@ -2,9 +2,8 @@ import { createEmitter } from '@/lib/createEmitter';
 import type { Side } from '@/lib/pose/types';
 import { encodeMessage } from '@/lib/watch/messages';
 import type { PhoneMessage, SessionDoneMessage, WatchMessage } from '@/lib/watch/messages';
-import type { WatchCommand } from '@/lib/watch/types';
+import type { WatchCommand, WatchBridge } from '@/lib/watch/types';
 import type { Clock } from '@/services/system';
-import type { WatchBridge } from '@/services/watchBridge';
 
 type StandaloneSession = Omit<SessionDoneMessage, 'type'>;
 

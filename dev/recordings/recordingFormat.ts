@@ -9,16 +9,16 @@ type RecordingRow = number[];
 const VALUES_PER_LANDMARK = 4;
 const VALUES_PER_SIDE = 4 * VALUES_PER_LANDMARK;
 
-function round(value: number, digitCount: number): number {
+function roundToDigits(value: number, digitCount: number): number {
   return Number(value.toFixed(digitCount));
 }
 
 function encodeSide({ shoulder, elbow, wrist, hip }: SideLandmarks): number[] {
   return [shoulder, elbow, wrist, hip].flatMap(({ x, y, depth, confidence }) => [
-    round(x, 1),
-    round(y, 1),
-    round(depth, 3),
-    round(confidence, 2),
+    roundToDigits(x, 1),
+    roundToDigits(y, 1),
+    roundToDigits(depth, 3),
+    roundToDigits(confidence, 2),
   ]);
 }
 
@@ -38,7 +38,7 @@ function decodeSide(values: number[]): SideLandmarks {
 export function encodeFrame({ timeMs, width, height, pose }: PoseFrame): RecordingRow {
   if (!pose) return [timeMs, width, height];
   const landmarkValues = [...encodeSide(pose.left), ...encodeSide(pose.right)];
-  return [timeMs, width, height, round(pose.worldShoulderWidth, 3), ...landmarkValues];
+  return [timeMs, width, height, roundToDigits(pose.worldShoulderWidth, 3), ...landmarkValues];
 }
 
 export function decodeFrame(row: RecordingRow): PoseFrame {

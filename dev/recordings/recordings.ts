@@ -11,7 +11,6 @@ import tooFarRows from './tooFar.json';
 type RecordingId = 'steady' | 'fast' | 'rest' | 'coveredLens' | 'long' | 'tooFar';
 
 export type Recording = {
-  title: string;
   /** The bundled asset of the clip, which is unmirrored. */
   video: number;
   /** `timeMs` is the position in the video. */
@@ -19,33 +18,31 @@ export type Recording = {
 };
 
 export const RECORDINGS: Record<RecordingId, Recording> = {
+  // 20 steady punches.
   steady: {
-    title: '20 steady punches',
     video: require('./steady.mp4'),
     frames: steadyRows.map(decodeFrame),
   },
+  // 24 fast punches.
   fast: {
-    title: '24 fast punches',
     video: require('./fast.mp4'),
     frames: fastRows.map(decodeFrame),
   },
+  // 16 punches with a rest.
   rest: {
-    title: '16 punches with a rest',
     video: require('./rest.mp4'),
     frames: restRows.map(decodeFrame),
   },
   coveredLens: {
-    title: 'Covered lens',
     video: require('./coveredLens.mp4'),
     frames: coveredLensRows.map(decodeFrame),
   },
+  // 120 punches.
   long: {
-    title: '120 punches',
     video: require('./long.mp4'),
     frames: longRows.map(decodeFrame),
   },
   tooFar: {
-    title: 'Too far away',
     video: require('./tooFar.mp4'),
     frames: tooFarRows.map(decodeFrame),
   },

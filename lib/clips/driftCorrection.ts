@@ -1,4 +1,6 @@
-import { clampValue, type Span, type Timeline } from './timeline';
+import { clampValue } from '@/lib/clampValue';
+
+import type { Span, Timeline } from './timeline';
 
 /**
  * A player that is ahead slows down or waits for the other. Seeking would stall its decoder and

@@ -1,14 +1,9 @@
+import { clampValue } from '@/lib/clampValue';
 import { createEmitter } from '@/lib/createEmitter';
 import type { Clip } from '@/lib/history/types';
 
 import { advancePosition, getRateFactors } from './driftCorrection';
-import {
-  clampValue,
-  createTimeline,
-  getVideoTimeMs,
-  MAX_OFFSET_MS,
-  type Timeline,
-} from './timeline';
+import { createTimeline, getVideoTimeMs, MAX_OFFSET_MS, type Timeline } from './timeline';
 
 const SYNC_INTERVAL_MS = 30;
 /** expo-video does not report the end of a seek, and a player that resumed first would run ahead. */
@@ -34,7 +29,7 @@ export type PlaybackState = {
   isLoaded: boolean;
   /** The index of a track whose player reported an error. */
   failedTrackIndex: number | null;
-  /** What the user asked for. The players stand still while they load and during a scrub. */
+  /** What the user asked for. The players are paused while they load and during a scrub. */
   isPlaying: boolean;
   isScrubbing: boolean;
   speed: number;
@@ -140,7 +135,7 @@ export function createSyncedPlayback(
     emitter.emit();
   }
 
-  function seek(requestedMs: number): void {
+  function seekPlayers(requestedMs: number): void {
     const { timeline, isLoaded } = state;
     if (!isLoaded) return;
     const positionMs = clampValue(requestedMs, timeline.startMs, timeline.endMs);
@@ -152,8 +147,8 @@ export function createSyncedPlayback(
     updateState({ positionMs });
   }
 
-  function restart(): void {
-    seek(state.timeline.startMs);
+  function restartPlayback(): void {
+    seekPlayers(state.timeline.startMs);
   }
 
   function handleStatus(status: string, trackIndex: number): void {
@@ -162,7 +157,7 @@ export function createSyncedPlayback(
     loadedDurationsMs[trackIndex] = tracks[trackIndex]!.player.duration * 1000;
     if (loadedDurationsMs.includes(null)) return;
     updateState({ isLoaded: true, timeline: getTimeline(state.offsetsMs) });
-    restart();
+    restartPlayback();
   }
 
   return {
@@ -180,17 +175,17 @@ export function createSyncedPlayback(
     getState: () => state,
     subscribe: emitter.subscribe,
     play() {
-      if (state.positionMs >= state.timeline.endMs) restart();
+      if (state.positionMs >= state.timeline.endMs) restartPlayback();
       updateState({ isPlaying: true });
     },
     pause() {
       if (timer !== undefined) synchronizePlayers();
       updateState({ isPlaying: false });
       // The players stop at slightly different times; this puts them on matching frames.
-      seek(state.positionMs);
+      seekPlayers(state.positionMs);
     },
-    restart,
-    seek,
+    restart: restartPlayback,
+    seek: seekPlayers,
     setScrubbing: (isScrubbing) => updateState({ isScrubbing }),
     setSpeed: (speed) => updateState({ speed }),
     changeOffset(trackIndex, changeMs) {
@@ -200,7 +195,7 @@ export function createSyncedPlayback(
           : offsetMs,
       );
       updateState({ offsetsMs, timeline: getTimeline(offsetsMs) });
-      seek(state.positionMs);
+      seekPlayers(state.positionMs);
     },
   };
 }

@@ -1,3 +1,5 @@
+import { clampValue } from '@/lib/clampValue';
+
 export const MAX_OFFSET_MS = 1000;
 export const OFFSET_STEP_MS = 100;
 /** The least that is shown before a first punch, when the clip has that much. */
@@ -15,10 +17,6 @@ type TrackTiming = {
 /** Times on an axis that all clips share. Zero is the first punch, so times can be negative. */
 export type Span = { startMs: number; endMs: number };
 export type Timeline = Span & { tracks: Span[] };
-
-export function clampValue(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 /** When false, the clips are aligned on their first frames. */
 export function canAlignOnPunch(clips: Pick<TrackTiming, 'firstPunchOffsetMs'>[]): boolean {

@@ -1,5 +1,4 @@
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
-import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { LocalDate, YearMonth } from './types';
@@ -9,11 +8,6 @@ const MS_PER_DAY = 86_400_000;
 const EPOCH_WEEKDAY = 4;
 
 export const DAYS_PER_WEEK = 7;
-
-/** The calendar day of `date`'s local fields. For today, use the clock: it follows a zone change. */
-export function getLocalDate(date: Date): LocalDate {
-  return lightFormat(date, 'yyyy-MM-dd');
-}
 
 export function getYearMonth(localDate: LocalDate): YearMonth {
   return localDate.slice(0, 7);

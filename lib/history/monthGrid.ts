@@ -1,14 +1,13 @@
 import { addMonths } from 'date-fns/addMonths';
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
 import {
   DAYS_PER_WEEK,
   getDateOfDayIndex,
   getDayIndex,
-  getLocalDate,
   getMonthDayCount,
   getWeekStartIndex,
-  getYearMonth,
 } from './localDate';
 import type { DayTotal, LocalDate, YearMonth } from './types';
 
@@ -20,7 +19,7 @@ export type MonthRange = { first: YearMonth; last: YearMonth };
 type ShadeLevel = 0 | 1 | 2 | 3 | 4;
 
 export function shiftMonth(yearMonth: YearMonth, monthCount: number): YearMonth {
-  return getYearMonth(getLocalDate(addMonths(parseISO(yearMonth), monthCount)));
+  return lightFormat(addMonths(parseISO(yearMonth), monthCount), 'yyyy-MM');
 }
 
 /** The whole weeks that cover `yearMonth`, with the adjacent months' dates at either end. */

@@ -1,3 +1,5 @@
+import { clampValue } from '@/lib/clampValue';
+
 export const MAX_PACE_BUCKET_COUNT = 16;
 /** Shorter buckets hold too few punches to show a pace. */
 const MIN_BUCKET_DURATION_MS = 2_000;
@@ -20,7 +22,7 @@ export function getPaceBucketCounts(
   const bucketCounts = new Array<number>(bucketCount).fill(0);
   for (const timeMs of punchActiveTimesMs) {
     const unclampedIndex = Math.floor((timeMs * bucketCount) / activeDurationMs);
-    const bucketIndex = Math.max(0, Math.min(bucketCount - 1, unclampedIndex));
+    const bucketIndex = clampValue(unclampedIndex, 0, bucketCount - 1);
     bucketCounts[bucketIndex] = (bucketCounts[bucketIndex] ?? 0) + 1;
   }
   return bucketCounts;

@@ -31,8 +31,9 @@ export function getTitleProgress(
 ): TitleProgress[] {
   return TITLES.map((title) => {
     const earnedAt = earnedTitles.find(({ titleId }) => titleId === title.id)?.earnedAt ?? null;
-    const reached = title.kind === 'total' ? statistics.lifetimeTotal : statistics.currentStreak;
-    const value = earnedAt === null ? Math.min(reached, title.threshold) : title.threshold;
+    const currentValue =
+      title.kind === 'total' ? statistics.lifetimeTotal : statistics.currentStreak;
+    const value = earnedAt === null ? Math.min(currentValue, title.threshold) : title.threshold;
     return { title, earnedAt, value, fraction: value / title.threshold };
   });
 }

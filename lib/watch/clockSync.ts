@@ -29,7 +29,9 @@ export function createClockSync(): ClockSync {
       return roundTrips.length < ROUND_TRIP_COUNT;
     },
     convertToPhoneTime(watchTimeMs) {
-      const [fastest] = [...roundTrips].sort((a, b) => a.durationMs - b.durationMs);
+      const [fastest] = [...roundTrips].sort(
+        (first, second) => first.durationMs - second.durationMs,
+      );
       return fastest ? watchTimeMs + fastest.offsetMs : null;
     },
     reset() {

@@ -1,7 +1,7 @@
 import type { Side } from '@/lib/pose/types';
 
 /** Carries the JSON strings of the watch protocol. Any message may be lost, repeated or late. */
-export type WatchTransport = {
+export type WatchBridge = {
   subscribeToMessages(listener: (message: string) => void): () => void;
   /** Reports the current state as soon as it is known, then every change. */
   subscribeToLink(listener: (isLinked: boolean) => void): () => void;

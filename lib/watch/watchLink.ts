@@ -7,13 +7,13 @@ import { createWatchSession, getPunchSide } from './conversions';
 import { createDuplicateFilter } from './duplicateFilter';
 import { decodeWatchMessage, encodeMessage } from './messages';
 import type { AssistMessage, PhoneMessage, SessionDoneMessage } from './messages';
-import type { PhoneSessionState, WatchCommand, WatchPunch, WatchTransport } from './types';
+import type { PhoneSessionState, WatchBridge, WatchCommand, WatchPunch } from './types';
 
 /** The watch leaves assisting mode after four missed heartbeats, so a dead phone frees it. */
 const HEARTBEAT_INTERVAL_MS = 2_000;
 
 type WatchLinkOptions = {
-  bridge: WatchTransport;
+  bridge: WatchBridge;
   clock: { getMonotonicMs(): number };
   /** Resolves to true once the session is in storage, or is known there as saved or deleted. */
   saveSession(session: Session): Promise<boolean>;
@@ -47,14 +47,14 @@ export function createWatchLink({ bridge, clock, saveSession }: WatchLinkOptions
 
   const getTimeMs = (): number => Math.floor(clock.getMonotonicMs());
   const isAssisting = (): boolean => state.status === 'active' && state.isAssistEnabled;
-  const send = (message: PhoneMessage): void => bridge.send(encodeMessage(message));
+  const sendMessage = (message: PhoneMessage): void => bridge.send(encodeMessage(message));
 
   function sendState(): void {
-    if (isLinked) send({ type: 'sessionState', phoneTimeMs: getTimeMs(), ...state });
+    if (isLinked) sendMessage({ type: 'sessionState', phoneTimeMs: getTimeMs(), ...state });
   }
 
   function sendClockRequest(): void {
-    if (isLinked && isAssisting()) send({ type: 'clockRequest', phoneTimeMs: getTimeMs() });
+    if (isLinked && isAssisting()) sendMessage({ type: 'clockRequest', phoneTimeMs: getTimeMs() });
   }
 
   function sendHeartbeat(): void {
@@ -91,7 +91,7 @@ export function createWatchLink({ bridge, clock, saveSession }: WatchLinkOptions
     // Without an acknowledgement the watch keeps the session and sends it again.
     const isStored =
       message.count === 0 || (await saveSession(createWatchSession(message)).catch(() => false));
-    if (isStored) send({ type: 'sessionAck', sessionId: message.sessionId });
+    if (isStored) sendMessage({ type: 'sessionAck', sessionId: message.sessionId });
   }
 
   function handleMessage(text: string): void {
@@ -128,7 +128,7 @@ export function createWatchLink({ bridge, clock, saveSession }: WatchLinkOptions
     }
   }
 
-  function start(): () => void {
+  function startReceiving(): () => void {
     const unsubscribeFromMessages = bridge.subscribeToMessages(handleMessage);
     const unsubscribeFromLink = bridge.subscribeToLink(setLinked);
     return () => {
@@ -139,7 +139,7 @@ export function createWatchLink({ bridge, clock, saveSession }: WatchLinkOptions
   }
 
   return {
-    start,
+    start: startReceiving,
     isLinked: () => isLinked,
     subscribeToLink: linkEmitter.subscribe,
     subscribeToPunches: punchEmitter.subscribe,

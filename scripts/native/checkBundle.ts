@@ -1,9 +1,10 @@
 /** Exports the iOS and Android release bundles to a temporary directory and checks them. */
 import { readFileSync } from 'node:fs';
 
-import { REPOSITORY_DIRECTORY, runCommand } from '../commandLine';
-import { reportResults, runExpoProgram, withTemporaryDirectory } from './expoCommand';
-import { type ExportedBundle, readExportedBundle } from './exportedBundle';
+import { runCommand } from '../commandLine';
+import { reportResults } from './reportResults';
+import { withTemporaryDirectory } from '../withTemporaryDirectory';
+import { type ExportedBundle, exportBundles, readExportedBundle } from './exportedBundle';
 import { runFrameWorklet, SYNTHETIC_FRAME_COUNT } from './runFrameWorklet';
 
 const PLATFORMS = ['ios', 'android'];
@@ -27,12 +28,7 @@ function checkBundle(bundle: ExportedBundle): Record<string, boolean> {
 
 runCommand(async () => {
   withTemporaryDirectory((outputDirectory) => {
-    runExpoProgram(
-      'expo',
-      // Without bytecode, the bundle can be evaluated here.
-      ['export', '--no-bytecode', '--source-maps', '--output-dir', outputDirectory],
-      REPOSITORY_DIRECTORY,
-    );
+    exportBundles(outputDirectory);
     for (const platform of PLATFORMS) {
       reportResults(platform, checkBundle(readExportedBundle(outputDirectory, platform)));
     }

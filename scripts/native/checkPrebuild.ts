@@ -4,7 +4,9 @@ import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 
 import { REPOSITORY_DIRECTORY, runCommand } from '../commandLine';
-import { reportResults, runExpoProgram, withTemporaryDirectory } from './expoCommand';
+import { reportResults } from './reportResults';
+import { runExpoProgram } from './runExpoProgram';
+import { withTemporaryDirectory } from '../withTemporaryDirectory';
 
 const UNCOPIED_ENTRIES = ['.cache', '.git', 'android', 'dev', 'ios', 'node_modules', 'test'];
 const EXPECTED_ANDROID_PERMISSIONS = ['CAMERA', 'INTERNET', 'MODIFY_AUDIO_SETTINGS', 'VIBRATE'];

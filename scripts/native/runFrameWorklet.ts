@@ -4,7 +4,8 @@ import type { CameraFrameOutput, Frame } from 'react-native-vision-camera';
 import type { PoseFrame } from '@/lib/pose/types';
 import type { installFrameProcessor } from '@/services/device/camera/frameProcessor';
 
-import { type ExportedBundle, loadBundledModule } from './exportedBundle';
+import type { ExportedBundle } from './exportedBundle';
+import { loadBundledModule } from './loadBundledModule';
 import { copyToWorkletRuntime } from './workletRuntime';
 
 const FRAME_PROCESSOR_SOURCE = '/services/device/camera/frameProcessor.ts';

@@ -6,8 +6,8 @@ import { dependencies } from '@/package.json';
 
 import { REPOSITORY_DIRECTORY, runCommand } from '../commandLine';
 import { readEmbeddedNotices, readPackageNotice, type SourceNotice } from './readNotices';
-import { runExpoProgram, withTemporaryDirectory } from '../native/expoCommand';
-import { readExportedBundle } from '../native/exportedBundle';
+import { exportBundles, readExportedBundle } from '../native/exportedBundle';
+import { withTemporaryDirectory } from '../withTemporaryDirectory';
 
 const OUTPUT_PATH = 'app/notices/notices.json';
 /** Matches up to the innermost package of a source path. */
@@ -46,11 +46,7 @@ function serializeNotices(sourceNotices: SourceNotice[]): string {
 
 runCommand(async () => {
   withTemporaryDirectory((exportDirectory) => {
-    runExpoProgram(
-      'expo',
-      ['export', '--no-bytecode', '--source-maps', '--output-dir', exportDirectory],
-      REPOSITORY_DIRECTORY,
-    );
+    exportBundles(exportDirectory);
     const packageNotices = readPackageNotices(listShippedPackageDirectories(exportDirectory));
     const notices = [...readEmbeddedNotices(), ...packageNotices];
     writeFileSync(path.join(REPOSITORY_DIRECTORY, OUTPUT_PATH), serializeNotices(notices));

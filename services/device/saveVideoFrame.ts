@@ -8,18 +8,18 @@ const LOAD_TIMEOUT_MS = 5000;
 /** On iOS a player has no item until it is ready, and until then it yields no frames. */
 function waitUntilReady(player: VideoPlayer): Promise<void> {
   return new Promise((resolve, reject) => {
-    const settle = (error?: Error): void => {
+    const settlePromise = (error?: Error): void => {
       clearTimeout(timer);
       subscription.remove();
       if (error) reject(error);
       else resolve();
     };
     const handleStatus = ({ status }: Pick<VideoPlayer, 'status'>): void => {
-      if (status === 'readyToPlay') settle();
-      if (status === 'error') settle(new Error('The video failed to load.'));
+      if (status === 'readyToPlay') settlePromise();
+      if (status === 'error') settlePromise(new Error('The video failed to load.'));
     };
     const timer = setTimeout(
-      () => settle(new Error(`The video did not load within ${LOAD_TIMEOUT_MS} ms.`)),
+      () => settlePromise(new Error(`The video did not load within ${LOAD_TIMEOUT_MS} ms.`)),
       LOAD_TIMEOUT_MS,
     );
     const subscription = player.addListener('statusChange', handleStatus);

@@ -55,14 +55,17 @@ export function createPersistence({ storage, getStore, onWriteResult }: Persiste
     },
   };
 
-  async function flush(): Promise<boolean> {
+  async function flushRows(): Promise<boolean> {
     if (!loaded) return false;
     const isWritten = await loaded.writer.writeRows();
     onWriteResult(isWritten);
     return isWritten;
   }
 
-  async function start(state: PersistedState, setAsideKeys: readonly string[]): Promise<void> {
+  async function startPersistor(
+    state: PersistedState,
+    setAsideKeys: readonly string[],
+  ): Promise<void> {
     const store = getStore();
     loaded = { state, setAsideKeys, writer: createRowWriter(storage, getRows(state)) };
     const persistor = await new Promise<ReturnType<typeof persistStore>>((resolve) => {
@@ -76,7 +79,7 @@ export function createPersistence({ storage, getStore, onWriteResult }: Persiste
       if (PERSISTED_SLICE_NAMES.every((name) => currentState[name] === flushedState[name])) return;
       flushedState = currentState;
       void persistor.flush();
-      void flush();
+      void flushRows();
     });
   }
 
@@ -84,8 +87,8 @@ export function createPersistence({ storage, getStore, onWriteResult }: Persiste
     // The reducer adds `_persist` itself; the app's types omit it because nothing reads it.
     reducer: persistReducer(config, rootReducer) as unknown as Reducer<RootState>,
     persistence: {
-      start,
-      flush,
+      start: startPersistor,
+      flush: flushRows,
       discardSetAsideRows: () => loaded?.writer.markForRemoval(loaded.setAsideKeys),
     },
   };

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { BackHandler, PixelRatio, Platform } from 'react-native';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
 
-import { createSession } from '@/dev/storedRecords';
+import { createSession } from '@/dev/recordFactories';
 import {
   advanceTime,
   openTab,

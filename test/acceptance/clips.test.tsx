@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createClip, createSession } from '@/dev/storedRecords';
+import { createClip, createSession } from '@/dev/recordFactories';
 
 import { FakeVideoPlayer } from '../support/fakeVideoPlayer';
 import { advanceTime, openTab, pressButton, renderApp, TODAY } from '../support/renderApp';

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Dimensions, Platform } from 'react-native';
 
 import { TITLES } from '@/constants/titles';
-import { createSession } from '@/dev/storedRecords';
+import { createSession } from '@/dev/recordFactories';
 import { openTab, pressButton, pressControl, renderApp, TODAY } from '@/test/support/renderApp';
 import { startSession } from '@/test/support/session';
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createSession } from '@/dev/storedRecords';
+import { createSession } from '@/dev/recordFactories';
 import { advanceTime, openTab, pressButton, renderApp, TODAY } from '@/test/support/renderApp';
 import {
   countSounds,

@@ -1,9 +1,10 @@
+import { createClip } from '@/dev/recordFactories';
 import { createSampleHistory } from '@/dev/sampleHistory';
-import { createClip } from '@/dev/storedRecords';
 import type { BackupRefusal } from '@/lib/backup/format';
 import { en } from '@/locales/en';
 import { applyBackup, exportBackup, pickBackup } from '@/store/backup';
 import { selectClips } from '@/store/clips';
+import { resetAllData } from '@/store/reset';
 import { deleteSession, editSessionCount, selectSessionById } from '@/store/sessions';
 import { completeOnboarding, selectSettings } from '@/store/settings';
 import {
@@ -12,7 +13,6 @@ import {
   selectMonthDayTotals,
   selectStatistics,
 } from '@/store/statistics';
-import { resetAllData } from '@/store/storedData';
 import { selectEarnedTitles } from '@/store/titles';
 
 import fixture from '../fixtures/backupVersion1.json';

@@ -3,17 +3,18 @@ import * as fc from 'fast-check';
 import { createFakeClipRecorder } from '@/dev/fakes/clipRecorder';
 import { createFakeClipStorage } from '@/dev/fakes/clipStorage';
 import { createFakeStorage } from '@/dev/fakes/storage';
-import { createSession, createStorageRows } from '@/dev/storedRecords';
+import { createSession } from '@/dev/recordFactories';
+import { createStorageRows } from '@/dev/storedRecords';
 import { systemClock } from '@/services/device/clock';
 import { createRecordingController } from '@/store/clipRecording';
 import { selectClips, selectPendingClip } from '@/store/clips';
 import { createAppStore } from '@/store/createStore';
+import { loadStoredData } from '@/store/loading';
 import {
   checkpointSession,
   discardPendingSession,
   filePendingSession,
 } from '@/store/pendingSession';
-import { loadStoredData } from '@/store/storedData';
 
 const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
 

@@ -3,7 +3,7 @@ import { createAudioPlayer } from 'expo-audio';
 import { BackHandler } from 'react-native';
 
 import { SkeletonOverlay } from '@/app/session/SkeletonOverlay';
-import { createSession } from '@/dev/storedRecords';
+import { createSession } from '@/dev/recordFactories';
 import { createSoundPlayer } from '@/services/device/soundPlayer';
 import { advanceTime, openTab, pressButton, renderApp, TODAY } from '@/test/support/renderApp';
 import {

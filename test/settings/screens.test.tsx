@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { THEME_COLORS } from '@/constants/theme';
-import { createSession, createStorageRows } from '@/dev/storedRecords';
+import { createSession } from '@/dev/recordFactories';
+import { createStorageRows } from '@/dev/storedRecords';
 import { MAX_BACKUP_SIZE_BYTES } from '@/lib/backup/format';
 import { en } from '@/locales/en';
 import { parseRows } from '@/store/persistence/rows';

@@ -2,14 +2,15 @@ import { randomUUID } from 'node:crypto';
 
 import { createFakeNetwork } from '@/dev/fakes/network';
 import { createFakeStorage } from '@/dev/fakes/storage';
-import { createSession, createStorageRows, type StoredRecords } from '@/dev/storedRecords';
+import { createSession } from '@/dev/recordFactories';
+import { createStorageRows, type StoredRecords } from '@/dev/storedRecords';
 import type { Session } from '@/lib/history/types';
 import { systemClock } from '@/services/device/clock';
 import type { PickedFile } from '@/services/fileExchange';
 import type { Services } from '@/services/types';
 import { createAppStore, type RootState } from '@/store/createStore';
+import { loadStoredData } from '@/store/loading';
 import { checkpointSession, filePendingSession } from '@/store/pendingSession';
-import { loadStoredData } from '@/store/storedData';
 
 import { createFakeDiagnosticsSink } from '../support/diagnosticsSink';
 

@@ -1,14 +1,12 @@
 import { completeOnboarding, setDailyGoal } from '@/store/settings';
 import {
-  selectBestStreak,
-  selectCurrentStreak,
   selectDayTotal,
   selectLastSevenDayTotals,
   selectMonthDayTotals,
-  selectTodayTotal,
+  selectStatistics,
   selectWeeklyTotals,
 } from '@/store/statistics';
-import { refreshToday } from '@/store/today';
+import { refreshToday, selectToday } from '@/store/today';
 
 import {
   createSessionOn,
@@ -41,7 +39,7 @@ describe('streaks', () => {
   ])('continue across the %s of daylight saving time', async (_change, instants) => {
     const store = await loadRecords();
     for (const instant of instants) await practiseAt(store, instant, 'America/New_York');
-    expect(store.select(selectCurrentStreak)).toBe(3);
+    expect(store.select(selectStatistics).currentStreak).toBe(3);
   });
 
   it('continue across a flight west that repeats a date', async () => {
@@ -50,19 +48,19 @@ describe('streaks', () => {
     await practiseAt(store, '2026-03-17T00:30+09:00', 'Asia/Tokyo');
 
     expect(setClock(store, '2026-03-16T18:00-07:00', 'America/Los_Angeles')).toBe('2026-03-16');
-    expect(store.select(selectCurrentStreak)).toBe(1);
-    expect(store.select(selectBestStreak)).toBe(2);
+    expect(store.select(selectStatistics).currentStreak).toBe(1);
+    expect(store.select(selectStatistics).bestStreak).toBe(2);
 
     await practiseAt(store, '2026-03-18T22:00-07:00', 'America/Los_Angeles');
-    expect(store.select(selectCurrentStreak)).toBe(3);
+    expect(store.select(selectStatistics).currentStreak).toBe(3);
   });
 
   it('end once a whole day has passed without practice', async () => {
     const store = await loadRecords({ sessions: [createSessionOn(TODAY, 10)] });
     setClock(store, '2026-03-19T23:59Z', 'UTC');
-    expect(store.select(selectCurrentStreak)).toBe(1);
+    expect(store.select(selectStatistics).currentStreak).toBe(1);
     setClock(store, '2026-03-20T00:00Z', 'UTC');
-    expect(store.select(selectCurrentStreak)).toBe(0);
+    expect(store.select(selectStatistics).currentStreak).toBe(0);
   });
 });
 
@@ -80,7 +78,7 @@ it('files a session across midnight under its start date', async () => {
   store.clock.date = new Date(session.endedAt);
   await saveSession(store, session);
   expect(store.select(selectDayTotal, '2026-03-31').total).toBe(500);
-  expect(store.select(selectTodayTotal)).toBe(0);
+  expect(store.select(selectDayTotal, store.select(selectToday)).total).toBe(0);
 });
 
 describe('goals', () => {

@@ -1,16 +1,17 @@
-import { createClip, createStorageRows } from '@/dev/storedRecords';
+import { createClip } from '@/dev/recordFactories';
+import { createStorageRows } from '@/dev/storedRecords';
 import { selectClips, selectPendingClip } from '@/store/clips';
-import { selectSettings, updateSettings } from '@/store/settings';
-import { selectLifetimeTotal } from '@/store/statistics';
 import {
-  exportRawData,
-  flushWrites,
   loadStoredData,
-  resetAllData,
   selectLoadFailureCause,
   selectLoadStatus,
   setAsideRejectedRows,
-} from '@/store/storedData';
+} from '@/store/loading';
+import { exportRawData } from '@/store/rawData';
+import { resetAllData } from '@/store/reset';
+import { selectSettings, updateSettings } from '@/store/settings';
+import { selectLifetimeTotal } from '@/store/statistics';
+import { flushWrites } from '@/store/writing';
 
 import {
   createSessionOn,

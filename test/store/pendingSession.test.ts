@@ -1,4 +1,4 @@
-import { createClip } from '@/dev/storedRecords';
+import { createClip } from '@/dev/recordFactories';
 import { attachClip, selectClips, selectPendingClip } from '@/store/clips';
 import {
   checkpointSession,
@@ -8,10 +8,10 @@ import {
 } from '@/store/pendingSession';
 import { selectSessionById, selectSessionsOnDate } from '@/store/sessions';
 import {
-  selectCurrentStreak,
   selectCurrentStreakWithPending,
+  selectDayTotal,
   selectLifetimeTotal,
-  selectTodayTotal,
+  selectStatistics,
   selectTotalWithPending,
 } from '@/store/statistics';
 import { selectEarnedTitles, selectProvisionalTitles } from '@/store/titles';
@@ -110,9 +110,9 @@ describe('provisional results', () => {
 
   it('counts the pending session only in the selectors that ask for it', async () => {
     const store = await checkpointThirdDay();
-    expect(store.select(selectTodayTotal)).toBe(0);
+    expect(store.select(selectDayTotal, TODAY).total).toBe(0);
     expect(store.select(selectTotalWithPending)).toBe(80);
-    expect(store.select(selectCurrentStreak)).toBe(2);
+    expect(store.select(selectStatistics).currentStreak).toBe(2);
     expect(store.select(selectCurrentStreakWithPending)).toBe(3);
   });
 

@@ -1,6 +1,8 @@
-import { createClip, createStorageRows } from '@/dev/storedRecords';
+import { createClip } from '@/dev/recordFactories';
+import { createStorageRows } from '@/dev/storedRecords';
 import { DEFAULT_SETTINGS } from '@/lib/history/settings';
 import { deleteClip, renameClip, selectClipById, selectClips } from '@/store/clips';
+import { resetAllData } from '@/store/reset';
 import {
   deleteSession,
   editSessionCount,
@@ -9,8 +11,7 @@ import {
   selectSessionsOnDate,
 } from '@/store/sessions';
 import { selectSettings } from '@/store/settings';
-import { selectBestStreak, selectCurrentStreak, selectLifetimeTotal } from '@/store/statistics';
-import { resetAllData } from '@/store/storedData';
+import { selectLifetimeTotal, selectStatistics } from '@/store/statistics';
 import { selectEarnedTitles, selectNextTitle, selectTitleProgress } from '@/store/titles';
 
 import {
@@ -46,7 +47,7 @@ describe('editing a count', () => {
     const store = await loadRecords({ sessions });
     store.dispatch(editSessionCount(secondSession.id, 0));
     expect(store.select(selectSessionsOnDate, '2026-03-01')).toHaveLength(1);
-    expect(store.select(selectBestStreak)).toBe(1);
+    expect(store.select(selectStatistics).bestStreak).toBe(1);
   });
 
   it('does not mark a session whose count is unchanged', async () => {
@@ -66,7 +67,7 @@ describe('deleting a session', () => {
     const store = await loadRecords({ sessions });
     await store.dispatch(deleteSession(secondSession.id));
     const nextStore = await relaunch(store);
-    expect(nextStore.select(selectBestStreak)).toBe(1);
+    expect(nextStore.select(selectStatistics).bestStreak).toBe(1);
     expect(nextStore.select(selectEarnedTitles)).toMatchObject([{ titleId: 'crescent' }]);
   });
 
@@ -110,7 +111,7 @@ describe('a watch session', () => {
     const store = await loadRecords();
     expect(await store.dispatch(receiveWatchSession(watchSession))).toBe(true);
     expect(store.storage.getRows()['senbon:month:2026-03']).toContain(watchSession.id);
-    expect(store.select(selectCurrentStreak)).toBe(1);
+    expect(store.select(selectStatistics).currentStreak).toBe(1);
     expect(store.select(selectEarnedTitles)).toHaveLength(1);
   });
 

@@ -1,21 +1,17 @@
 import * as fc from 'fast-check';
 
+import { createClip } from '@/dev/recordFactories';
 import { createSampleHistory } from '@/dev/sampleHistory';
-import { createClip } from '@/dev/storedRecords';
 import { listSessions } from '@/lib/history/records';
 import { attachClip, selectClips } from '@/store/clips';
+import { selectLoadStatus } from '@/store/loading';
 import { checkpointSession, filePendingSession } from '@/store/pendingSession';
+import { resetAllData } from '@/store/reset';
 import { receiveWatchSession } from '@/store/sessions';
 import { selectSettings } from '@/store/settings';
 import { selectLifetimeTotal } from '@/store/statistics';
-import {
-  flushWrites,
-  resetAllData,
-  retryFailedWrites,
-  selectHasWriteFailure,
-  selectLoadStatus,
-} from '@/store/storedData';
 import { selectEarnedTitles } from '@/store/titles';
+import { flushWrites, selectHasWriteFailure } from '@/store/writing';
 
 import {
   createSessionOn,
@@ -75,14 +71,14 @@ describe('a failed write', () => {
   it('is saved by Retry', async () => {
     const store = await failToSave();
     store.storage.faults.write = 'none';
-    expect(await store.dispatch(retryFailedWrites())).toBe(true);
+    expect(await store.dispatch(flushWrites())).toBe(true);
     expect(store.select(selectHasWriteFailure)).toBe(false);
     expect((await relaunch(store)).select(selectLifetimeTotal)).toBe(60);
   });
 
   it('stays reported when Retry fails too', async () => {
     const store = await failToSave();
-    expect(await store.dispatch(retryFailedWrites())).toBe(false);
+    expect(await store.dispatch(flushWrites())).toBe(false);
     expect(store.select(selectHasWriteFailure)).toBe(true);
   });
 

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { createFakeWatchBridge } from '@/dev/fakes/watchBridge';
 import { systemClock } from '@/services/device/clock';
+import { loadStoredData } from '@/store/loading';
 import { deleteSession, editSessionCount, selectSessionById } from '@/store/sessions';
-import { selectCurrentStreak, selectLifetimeTotal } from '@/store/statistics';
-import { loadStoredData } from '@/store/storedData';
+import { selectLifetimeTotal, selectStatistics } from '@/store/statistics';
 import { selectEarnedTitles } from '@/store/titles';
 import { createStoreWatchLink } from '@/store/watchSync';
 
@@ -171,7 +171,7 @@ test('three offline runs feed totals, streak and titles, in any order', async ()
   await waitForIdle();
 
   expect(store.select(selectLifetimeTotal)).toBe(120);
-  expect(store.select(selectCurrentStreak)).toBe(3);
+  expect(store.select(selectStatistics).currentStreak).toBe(3);
   const titleIds = store.select(selectEarnedTitles).map(({ titleId }) => titleId);
   expect(titleIds.sort()).toEqual(['crescent', 'dewdrop']);
 });

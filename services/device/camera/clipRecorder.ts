@@ -18,7 +18,7 @@ function getFilePath(fileUri: string): string {
   return decodeURIComponent(fileUri.replace(/^file:\/\//, ''));
 }
 
-function limitWait(operation: Promise<void>, operationName: string): Promise<void> {
+function applyTimeout(operation: Promise<void>, operationName: string): Promise<void> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => {
       reject(new Error(`The recorder did not ${operationName} within ${RECORDER_TIMEOUT_MS} ms.`));
@@ -40,7 +40,7 @@ async function startRecorder(
   });
 
   try {
-    await limitWait(recorder.startRecording(resolveFile, rejectFile), 'start');
+    await applyTimeout(recorder.startRecording(resolveFile, rejectFile), 'start');
   } catch (error) {
     // A pending recording would otherwise begin when the camera next opens.
     recorder.cancelRecording().catch(ignoreError);
@@ -49,12 +49,12 @@ async function startRecorder(
   const startedAtMs = clock.getMonotonicMs();
   let endedAtMs: number | undefined;
 
-  function stop(): void {
+  function stopRecording(): void {
     if (endedAtMs !== undefined) return;
     endedAtMs = clock.getMonotonicMs();
     // Android rejects when maxDuration has just ended the recording; the file is still reported.
     recorder.stopRecording().catch(ignoreError);
-    limitWait(fileCompletion, 'finish').catch(rejectFile);
+    applyTimeout(fileCompletion, 'finish').catch(rejectFile);
   }
 
   // `recorder.recordedDuration` is reset to 0 on stop, so the clock measures the duration.
@@ -67,7 +67,7 @@ async function startRecorder(
     return { durationMs: Math.round(Math.min(endedAtMs - startedAtMs, maxDurationMs)) };
   }
 
-  return { startedAtMs, stop, finished: waitForFile() };
+  return { startedAtMs, stop: stopRecording, finished: waitForFile() };
 }
 
 export function createClipRecorder(

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { getReachability, sendMessage, watchEvents } from 'react-native-watch-connectivity';
 import type { WatchPayload } from 'react-native-watch-connectivity';
 
-import type { WatchBridge } from '@/services/watchBridge';
+import type { WatchBridge } from '@/lib/watch/types';
 
 /** WatchConnectivity carries dictionaries. PhoneLink.swift uses the same key. */
 const TEXT_KEY = 'text';

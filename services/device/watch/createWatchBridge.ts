@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import type { WatchBridge } from '@/services/watchBridge';
+import type { WatchBridge } from '@/lib/watch/types';
 
 import { createAppleWatchBridge } from './appleWatchBridge';
 import { createWearOsBridge } from './wearOsBridge';

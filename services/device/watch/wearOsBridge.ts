@@ -1,6 +1,6 @@
 import { requireNativeModule, type NativeModule } from 'expo';
 
-import type { WatchBridge } from '@/services/watchBridge';
+import type { WatchBridge } from '@/lib/watch/types';
 
 type WearLinkEvents = {
   onMessage(event: { text: string }): void;

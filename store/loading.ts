@@ -1,19 +1,15 @@
-import { listSessions } from '@/lib/history/records';
-
 import { deleteUnreferencedClipFiles } from './clips';
 import type { AppThunk, RootState } from './createStore';
-import { recordDiagnostic } from './diagnostics';
 import { filePendingSession } from './pendingSession';
-import { readRawRows, readRowTexts, setRowAside } from './persistence/rowReader';
+import { readRowTexts, setRowAside } from './persistence/rowReader';
 import { parseRows, SET_ASIDE_KEY_PREFIX } from './persistence/rows';
 import { selectSettings } from './settings';
-import { allDataReset } from './slices/actions';
 import { diagnosticsSlice } from './slices/diagnostics';
 import { runtimeSlice, type LoadFailureCause, type LoadStatus } from './slices/runtime';
 import { awardTitles } from './titles';
 import { refreshToday } from './today';
 
-const { loadStarted, loadSucceeded, loadFailed, writeFailureChanged } = runtimeSlice.actions;
+const { loadStarted, loadSucceeded, loadFailed } = runtimeSlice.actions;
 
 export const selectLoadStatus = (state: RootState): LoadStatus =>
   state.runtime.loadStatus === 'idle' ? 'loading' : state.runtime.loadStatus;
@@ -21,8 +17,6 @@ export const selectLoadStatus = (state: RootState): LoadStatus =>
 /** Null unless the load status is `failed`. */
 export const selectLoadFailureCause = (state: RootState): LoadFailureCause | null =>
   state.runtime.loadFailureCause;
-
-export const selectHasWriteFailure = (state: RootState): boolean => state.runtime.hasWriteFailure;
 
 /** Completes what a termination of the app left unfinished. */
 function recoverAfterLoad(hasSetAsideRows: boolean): AppThunk<Promise<void>> {
@@ -86,55 +80,5 @@ export function setAsideRejectedRows(): AppThunk<Promise<void>> {
       // The rows are still in place, and the load below reports the cause.
     }
     await dispatch(loadRows());
-  };
-}
-
-/** Shares every stored row as it is. Rejects when the keys cannot be listed or sharing fails. */
-export function exportRawData(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { storage, fileExchange }) => {
-    const text = JSON.stringify({ rows: await readRawRows(storage) }, null, 2);
-    await fileExchange.shareJsonFile(`senbon-raw-data-${dispatch(refreshToday())}.json`, text);
-  };
-}
-
-/** Resolves to true once every change so far is in storage; false on failure or before the load. */
-export function flushWrites(): AppThunk<Promise<boolean>> {
-  return (_dispatch, _getState, { persistence }) => persistence.flush();
-}
-
-/** Every flush also writes the rows that failed earlier. */
-export function retryFailedWrites(): AppThunk<Promise<boolean>> {
-  return flushWrites();
-}
-
-export function reportWriteResult(isWritten: boolean): AppThunk {
-  return (dispatch, getState) => {
-    if (selectHasWriteFailure(getState()) === !isWritten) return;
-    dispatch(writeFailureChanged(!isWritten));
-    if (!isWritten) dispatch(recordDiagnostic('storageWriteFailed'));
-  };
-}
-
-/**
- * Removes every record, row and file; resolves to false when something could not be removed. Only
- * session ids remain, so that the watch cannot deliver a removed session again.
- */
-export function resetAllData(): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, { fileExchange, persistence }) => {
-    if (selectLoadStatus(getState()) !== 'ready') return false;
-    const watchSessionIds = listSessions(getState().history)
-      .filter(({ source }) => source === 'watch')
-      .map(({ id }) => id);
-    persistence.discardSetAsideRows();
-    dispatch(allDataReset({ watchSessionIds }));
-    const results = await Promise.all([
-      persistence.flush(),
-      dispatch(deleteUnreferencedClipFiles()),
-      fileExchange.deleteTemporaryFiles().then(
-        () => true,
-        () => false,
-      ),
-    ]);
-    return results.every(Boolean);
   };
 }
