@@ -14,7 +14,7 @@ import {
 import { startSession } from '@/test/support/session';
 
 jest.mock('react-native-view-shot', () => ({
-  captureRef: jest.fn(async () => '/tmp/card.png'),
+  captureRef: jest.fn(async () => '/captures/card.png'),
   releaseCapture: jest.fn(),
 }));
 
@@ -149,7 +149,7 @@ describe('Share Card', () => {
     expect(card.getByText('70')).toBeOnTheScreen();
     expect(card.getByText('2-day streak')).toBeOnTheScreen();
     expect(card.getByText(/^Dewdrop/)).toBeOnTheScreen();
-    expect(fileExchange.shareImage.mock.calls).toEqual([['/tmp/card.png']]);
+    expect(fileExchange.shareImage.mock.calls).toEqual([['/captures/card.png']]);
   });
 
   test('choosing no title removes the stored title from the card', async () => {
@@ -193,7 +193,7 @@ describe('Share Card', () => {
     await pressButton('Share');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/could not be shared/);
-    expect(releaseCapture).toHaveBeenCalledWith('/tmp/card.png');
+    expect(releaseCapture).toHaveBeenCalledWith('/captures/card.png');
   });
 });
 

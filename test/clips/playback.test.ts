@@ -92,7 +92,7 @@ test('a change of speed while paused starts no player', () => {
   expect(playback.players.map(({ playing }) => playing)).toEqual([false, false]);
 });
 
-test('the players stand still during a scrub and continue after it', () => {
+test('the players are paused during a scrub and continue after it', () => {
   const playback = loadPlayback();
   playback.setScrubbing(true);
   playback.seek(0);
@@ -131,7 +131,7 @@ test('a player waits for the other, which has stalled', () => {
   expect(playback.getLeadMs()).toBeLessThan(200);
 });
 
-test('a player that jumps 400 ms ahead is back in step within a second', () => {
+test('a player that jumps 400 ms ahead is synchronised again within a second', () => {
   const playback = loadPlayback();
   advanceTime(300);
   playback.players[0].currentTime += 0.4;

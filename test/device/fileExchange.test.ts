@@ -48,13 +48,16 @@ test('a shared JSON file holds the text', async () => {
   expect(getSharedContent()).toBe('{"version":1}');
 });
 
-test.each(['/tmp/card.png', 'file:///tmp/card.png'])('the capture %s is shared', async (uri) => {
-  mockFiles.set('file:///tmp/card.png', 'pixels');
+test.each(['/captures/card.png', 'file:///captures/card.png'])(
+  'the capture %s is shared',
+  async (uri) => {
+    mockFiles.set('file:///captures/card.png', 'pixels');
 
-  await fileExchange.shareImage(uri);
+    await fileExchange.shareImage(uri);
 
-  expect(getSharedContent()).toBe('pixels');
-});
+    expect(getSharedContent()).toBe('pixels');
+  },
+);
 
 test('cancelling the picker yields no file', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });

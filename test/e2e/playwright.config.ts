@@ -1,14 +1,14 @@
 import { defineConfig } from '@playwright/test';
 import path from 'node:path';
 
+import { REPOSITORY_DIRECTORY } from '@/scripts/commandLine';
 import { findChromium } from '@/scripts/findChromium';
 
 const PORT = 8081;
-const projectDirectory = path.resolve(__dirname, '../..');
 
 export default defineConfig({
   testMatch: '*.e2e.ts',
-  outputDir: path.join(projectDirectory, '.cache/e2e/results'),
+  outputDir: path.join(REPOSITORY_DIRECTORY, '.cache/e2e/results'),
   fullyParallel: true,
   workers: 2,
   timeout: 300_000,
@@ -28,7 +28,7 @@ export default defineConfig({
   ],
   webServer: {
     command: `npm run dev -- --port ${PORT}`,
-    cwd: projectDirectory,
+    cwd: REPOSITORY_DIRECTORY,
     env: { BROWSER: 'none' },
     port: PORT,
     reuseExistingServer: true,

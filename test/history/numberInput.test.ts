@@ -1,6 +1,6 @@
 import { parseDailyGoal, parseEditedCount } from '@/lib/history/numberInput';
 
-it.each([
+test.each([
   '1000',
   '1,000',
   '1 000',
@@ -9,11 +9,11 @@ it.each([
   '１０００',
   '１，０００',
   ' 01000\n',
-])('reads %j as 1000', (text) => {
+])('the parser reads %j as 1000', (text) => {
   expect(parseEditedCount(text)).toEqual({ status: 'accepted', value: 1000 });
 });
 
-it.each([
+test.each([
   ['', 'empty'],
   ['　', 'empty'],
   ['1.000', 'notWholeNumber'],
@@ -24,15 +24,15 @@ it.each([
   ['-5', 'outOfRange'],
   ['20,001', 'outOfRange'],
   ['9'.repeat(30), 'outOfRange'],
-])('refuses the count %j as %s', (text, expectedCause) => {
+])('the parser refuses the count %j as %s', (text, expectedCause) => {
   expect(parseEditedCount(text)).toEqual({ status: 'refused', cause: expectedCause });
 });
 
-it('accepts counts of 0 and 20,000', () => {
+test('the parser accepts counts of 0 and 20,000', () => {
   expect(['0', '20000'].map(parseEditedCount)).toMatchObject([{ value: 0 }, { value: 20_000 }]);
 });
 
-it('accepts goals from 10 to 5,000 only', () => {
+test('the parser accepts goals from 10 to 5,000 only', () => {
   expect(['9', '10', '5,000', '5001'].map((text) => parseDailyGoal(text).status)).toEqual([
     'refused',
     'accepted',

@@ -2,15 +2,15 @@ import * as fc from 'fast-check';
 
 import { getPaceBucketCounts } from '@/lib/history/paceBuckets';
 
-it('counts punches in equal intervals, with the final instant in the last', () => {
+test('getPaceBucketCounts counts punches in equal intervals, with the final instant in the last', () => {
   expect(getPaceBucketCounts([0, 1_999, 4_000, 6_000], 6_000)).toEqual([2, 0, 2]);
 });
 
-it('gives no buckets without punches', () => {
+test('getPaceBucketCounts gives no buckets without punches', () => {
   expect(getPaceBucketCounts([], 60_000)).toEqual([]);
 });
 
-it('counts every punch once in at most 16 buckets', () => {
+test('getPaceBucketCounts counts every punch once in at most 16 buckets', () => {
   fc.assert(
     fc.property(
       fc.array(fc.integer({ min: -100, max: 100_000 })),

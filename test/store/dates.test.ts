@@ -15,7 +15,7 @@ import {
   saveSession,
   TODAY,
   type TestStore,
-} from './createTestStore';
+} from '../support/testStore';
 import { restoreTimeZone, setIntlTimeZone, setTimeZone } from '../support/timeZone';
 
 afterEach(restoreTimeZone);
@@ -27,35 +27,35 @@ function setClock(store: TestStore, instant: string, timeZone: string) {
   return store.dispatch(refreshToday());
 }
 
-async function practiseAt(store: TestStore, instant: string, timeZone: string) {
+async function saveSessionAt(store: TestStore, instant: string, timeZone: string) {
   const localDate = setClock(store, instant, timeZone);
   await saveSession(store, createSessionOn(localDate, 10, { startedAt: instant }));
 }
 
 describe('streaks', () => {
-  it.each([
+  test.each([
     ['start', ['2026-03-07T23:50-05:00', '2026-03-08T23:50-04:00', '2026-03-09T00:10-04:00']],
     ['end', ['2026-10-31T00:10-04:00', '2026-11-01T23:50-05:00', '2026-11-02T23:50-05:00']],
   ])('continue across the %s of daylight saving time', async (_change, instants) => {
     const store = await loadRecords();
-    for (const instant of instants) await practiseAt(store, instant, 'America/New_York');
+    for (const instant of instants) await saveSessionAt(store, instant, 'America/New_York');
     expect(store.select(selectStatistics).currentStreak).toBe(3);
   });
 
-  it('continue across a flight west that repeats a date', async () => {
+  test('continue across a flight west that repeats a date', async () => {
     const store = await loadRecords();
-    await practiseAt(store, '2026-03-16T07:00+09:00', 'Asia/Tokyo');
-    await practiseAt(store, '2026-03-17T00:30+09:00', 'Asia/Tokyo');
+    await saveSessionAt(store, '2026-03-16T07:00+09:00', 'Asia/Tokyo');
+    await saveSessionAt(store, '2026-03-17T00:30+09:00', 'Asia/Tokyo');
 
     expect(setClock(store, '2026-03-16T18:00-07:00', 'America/Los_Angeles')).toBe('2026-03-16');
     expect(store.select(selectStatistics).currentStreak).toBe(1);
     expect(store.select(selectStatistics).bestStreak).toBe(2);
 
-    await practiseAt(store, '2026-03-18T22:00-07:00', 'America/Los_Angeles');
+    await saveSessionAt(store, '2026-03-18T22:00-07:00', 'America/Los_Angeles');
     expect(store.select(selectStatistics).currentStreak).toBe(3);
   });
 
-  it('end once a whole day has passed without practice', async () => {
+  test('end once a whole day has passed without practice', async () => {
     const store = await loadRecords({ sessions: [createSessionOn(TODAY, 10)] });
     setClock(store, '2026-03-19T23:59Z', 'UTC');
     expect(store.select(selectStatistics).currentStreak).toBe(1);
@@ -64,14 +64,14 @@ describe('streaks', () => {
   });
 });
 
-it("takes today from the device's time zone while Date keeps the previous one", async () => {
+test("the store takes today from the device's time zone while Date keeps the previous one", async () => {
   const store = await loadRecords();
   setClock(store, '2026-03-16T18:00-07:00', 'Asia/Tokyo');
   setIntlTimeZone('America/Los_Angeles');
   expect(store.dispatch(refreshToday())).toBe('2026-03-16');
 });
 
-it('files a session across midnight under its start date', async () => {
+test('the store files a session across midnight under its start date', async () => {
   const store = await loadRecords();
   const startedAt = '2026-03-31T23:58+09:00';
   const session = createSessionOn(setClock(store, startedAt, 'Asia/Tokyo'), 500, { startedAt });
@@ -82,7 +82,7 @@ it('files a session across midnight under its start date', async () => {
 });
 
 describe('goals', () => {
-  it('leaves yesterday met when the goal is raised', async () => {
+  test('leaves yesterday met when the goal is raised', async () => {
     const store = await loadRows({});
     store.dispatch(completeOnboarding(100));
     await saveSession(store, createSessionOn(TODAY, 100));
@@ -94,14 +94,14 @@ describe('goals', () => {
     ]);
   });
 
-  it('applies the last goal that was set on a date', async () => {
+  test('applies the last goal that was set on a date', async () => {
     const store = await loadRecords();
     store.dispatch(setDailyGoal(500));
     store.dispatch(setDailyGoal(50));
     expect(store.select(selectDayTotal, TODAY).goal).toBe(50);
   });
 
-  it('keeps a goal that was set after a flight west in force on the next day', async () => {
+  test('keeps a goal that was set after a flight west in force on the next day', async () => {
     const store = await loadRecords();
     setClock(store, '2026-03-17T00:30+09:00', 'Asia/Tokyo');
     store.dispatch(setDailyGoal(500));
@@ -111,14 +111,14 @@ describe('goals', () => {
   });
 });
 
-it('lists every day of a leap February west of UTC', async () => {
+test('the store lists every day of a leap February west of UTC', async () => {
   const store = await loadRecords();
   setClock(store, '2028-02-10T12:00Z', 'Pacific/Honolulu');
   const dates = store.select(selectMonthDayTotals, '2028-02').map(({ localDate }) => localDate);
   expect([dates.length, dates[0], dates[28]]).toEqual([29, '2028-02-01', '2028-02-29']);
 });
 
-it('puts a Sunday in the week that the first weekday selects', async () => {
+test('the store puts a Sunday in the week that the first weekday selects', async () => {
   const store = await loadRecords({ sessions: [createSessionOn('2026-03-15', 70)] });
   expect(store.select(selectWeeklyTotals, 0, 2)).toEqual([
     { startDate: '2026-03-08', total: 0 },

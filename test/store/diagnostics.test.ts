@@ -6,7 +6,13 @@ import {
 } from '@/store/diagnostics';
 import { updateSettings } from '@/store/settings';
 
-import { createSessionOn, loadRecords, relaunch, saveSession, TODAY } from './createTestStore';
+import {
+  createSessionOn,
+  loadRecords,
+  relaunchStore,
+  saveSession,
+  TODAY,
+} from '../support/testStore';
 
 async function queueEvents(eventCount: number) {
   const store = await loadRecords({ settings: { diagnosticsOptIn: true } });
@@ -16,13 +22,13 @@ async function queueEvents(eventCount: number) {
   return store;
 }
 
-it('queues nothing by default', async () => {
+test('the store queues nothing by default', async () => {
   const store = await loadRecords();
   store.dispatch(recordDiagnostic('cameraFailed'));
   expect(store.select(selectDiagnosticsQueueLength)).toBe(0);
 });
 
-it('exports the latest 500 events', async () => {
+test('the store exports the latest 500 events', async () => {
   const store = await queueEvents(502);
   await store.dispatch(exportDiagnostics());
   const { events } = JSON.parse(store.getSharedText());
@@ -30,40 +36,40 @@ it('exports the latest 500 events', async () => {
   expect(events[0].metrics).toEqual({ index: 2 });
 });
 
-it('keeps an event with a non-finite metric loadable', async () => {
+test('the store keeps an event with a non-finite metric loadable', async () => {
   const store = await queueEvents(0);
   store.dispatch(recordDiagnostic('sessionEnded', { framesPerSecond: NaN }));
-  expect((await relaunch(store)).select(selectDiagnosticsQueueLength)).toBe(1);
+  expect((await relaunchStore(store)).select(selectDiagnosticsQueueLength)).toBe(1);
 });
 
-it('clears the queue on opt-out', async () => {
+test('the store clears the queue on opt-out', async () => {
   const store = await queueEvents(2);
   store.dispatch(updateSettings({ diagnosticsOptIn: false }));
   expect(store.select(selectDiagnosticsQueueLength)).toBe(0);
 });
 
-it('records one event for a run of failed writes', async () => {
+test('the store records one event for a run of failed writes', async () => {
   const store = await queueEvents(0);
   store.storage.faults.write = 'rejected';
   await saveSession(store, createSessionOn(TODAY, 5));
   expect(store.getState().diagnostics).toMatchObject([{ name: 'storageWriteFailed' }]);
 });
 
-it('sends each event once when two flushes overlap', async () => {
+test('the store sends each event once when two flushes overlap', async () => {
   const store = await queueEvents(2);
   await Promise.all([store.dispatch(flushDiagnostics()), store.dispatch(flushDiagnostics())]);
   expect(store.diagnosticsSink.acceptedEvents).toHaveLength(2);
   expect(store.select(selectDiagnosticsQueueLength)).toBe(0);
 });
 
-it('sends nothing while offline', async () => {
+test('the store sends nothing while offline', async () => {
   const store = await queueEvents(2);
   store.network.setOnline(false);
   await store.dispatch(flushDiagnostics());
   expect(store.diagnosticsSink.acceptedEvents).toEqual([]);
 });
 
-it('sends nothing after an opt-out during the network check', async () => {
+test('the store sends nothing after an opt-out during the network check', async () => {
   const store = await queueEvents(2);
   const flush = store.dispatch(flushDiagnostics());
   store.dispatch(updateSettings({ diagnosticsOptIn: false }));
@@ -71,14 +77,14 @@ it('sends nothing after an opt-out during the network check', async () => {
   expect(store.diagnosticsSink.acceptedEvents).toEqual([]);
 });
 
-it('keeps the events when the sink is unreachable', async () => {
+test('the store keeps the events when the sink is unreachable', async () => {
   const store = await queueEvents(2);
   store.diagnosticsSink.isReachable = false;
   await store.dispatch(flushDiagnostics());
   expect(store.select(selectDiagnosticsQueueLength)).toBe(2);
 });
 
-it('keeps the events that the sink refuses', async () => {
+test('the store keeps the events that the sink refuses', async () => {
   const store = await queueEvents(2);
   store.diagnosticsSink.shouldAccept = ({ metrics }) => metrics.index === 0;
   await store.dispatch(flushDiagnostics());

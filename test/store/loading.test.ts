@@ -13,16 +13,16 @@ import { selectSettings, updateSettings } from '@/store/settings';
 import { selectLifetimeTotal } from '@/store/statistics';
 import { flushWrites } from '@/store/writing';
 
+import versionOneRows from '../fixtures/storageVersion1.json';
 import {
   createSessionOn,
   createTestStore,
   loadRows,
-  relaunch,
+  relaunchStore,
   saveSession,
   TODAY,
   waitForIdle,
-} from './createTestStore';
-import versionOneRows from '../fixtures/storageVersion1.json';
+} from '../support/testStore';
 
 const FEBRUARY_KEY = 'senbon:month:2026-02';
 const februarySession = createSessionOn('2026-02-10', 40);
@@ -37,14 +37,14 @@ const corruptRows = { ...rows, [FEBRUARY_KEY]: truncatedText };
 afterEach(() => jest.useRealTimers());
 
 describe('a successful load', () => {
-  it('starts a fresh install with default settings and writes nothing', async () => {
+  test('starts a fresh install with default settings and writes nothing', async () => {
     const store = await loadRows({});
     expect(store.select(selectLoadStatus)).toBe('ready');
     expect(store.select(selectSettings)).toMatchObject({ dailyGoal: 100, onboarded: false });
     expect(store.storage.writes).toEqual([]);
   });
 
-  it('reads the rows of schema version 1', async () => {
+  test('reads the rows of schema version 1', async () => {
     const store = await loadRows(versionOneRows);
     expect(store.select(selectSettings)).toMatchObject({ dailyGoal: 150, language: 'ja' });
     expect(store.select(selectLifetimeTotal)).toBe(120 + 45 + 30);
@@ -52,7 +52,7 @@ describe('a successful load', () => {
     expect(store.select(selectPendingClip)).toBeNull();
   });
 
-  it('reads storage once when it is requested twice', async () => {
+  test('reads storage once when it is requested twice', async () => {
     const store = createTestStore(rows);
     const multiGet = jest.spyOn(store.storage, 'multiGet');
     await Promise.all([store.dispatch(loadStoredData()), store.dispatch(loadStoredData())]);
@@ -60,21 +60,21 @@ describe('a successful load', () => {
     expect(multiGet).toHaveBeenCalledTimes(1);
   });
 
-  it('removes only unreferenced clip files', async () => {
+  test('removes only unreferenced clip files', async () => {
     const store = await loadRows(rows, [clip.fileUri, 'clips/unreferenced.mp4']);
-    expect([...store.clipFiles]).toEqual([clip.fileUri]);
+    expect(store.getClipFileUris()).toEqual([clip.fileUri]);
   });
 
-  it('is ready although the clip files cannot be listed', async () => {
+  test('is ready although the clip files cannot be listed', async () => {
     const store = createTestStore(rows);
-    store.clipStorage.listFiles.mockRejectedValue(new Error('listFiles failed'));
+    jest.spyOn(store.clipStorage, 'listFiles').mockRejectedValue(new Error('listFiles failed'));
     await store.dispatch(loadStoredData());
     expect(store.select(selectLoadStatus)).toBe('ready');
   });
 });
 
 describe('a failed load', () => {
-  it.each([
+  test.each([
     ['rejected', 'unreadable'],
     ['corrupt', 'corrupt'],
   ] as const)('leaves the stored bytes unchanged after a %s read', async (fault, expectedCause) => {
@@ -88,7 +88,7 @@ describe('a failed load', () => {
     expect(store.storage.getRows()).toEqual(rows);
   });
 
-  it('leaves the stored bytes unchanged during and after a slow read', async () => {
+  test('leaves the stored bytes unchanged during and after a slow read', async () => {
     jest.useFakeTimers();
     const store = createTestStore(rows);
     store.storage.faults.read = 'stalled';
@@ -103,7 +103,7 @@ describe('a failed load', () => {
     expect(store.storage.getRows()).toEqual(rows);
   });
 
-  it.each([
+  test.each([
     ['an empty row', '', 'corrupt'],
     ['a row of the wrong shape', '{"version":1,"data":{"sessions":[{}],"clips":[]}}', 'corrupt'],
     ['a damaged date', rows[FEBRUARY_KEY]!.replace(/("localDate":"\d+)-/, '$1#'), 'corrupt'],
@@ -115,19 +115,19 @@ describe('a failed load', () => {
     expect(store.storage.writes).toEqual([]);
   });
 
-  it('does not treat a listed row without a value as absent', async () => {
+  test('does not treat a listed row without a value as absent', async () => {
     const store = createTestStore(rows);
     jest.spyOn(store.storage, 'multiGet').mockResolvedValue([[FEBRUARY_KEY, null]]);
     await store.dispatch(loadStoredData());
     expect(store.select(selectLoadFailureCause)).toBe('unreadable');
   });
 
-  it('deletes no clip file', async () => {
+  test('deletes no clip file', async () => {
     const store = await loadRows(corruptRows, [clip.fileUri]);
-    expect([...store.clipFiles]).toEqual([clip.fileUri]);
+    expect(store.getClipFileUris()).toEqual([clip.fileUri]);
   });
 
-  it('succeeds on retry once storage is readable', async () => {
+  test('succeeds on retry once storage is readable', async () => {
     const store = createTestStore(rows);
     store.storage.faults.read = 'rejected';
     await store.dispatch(loadStoredData());
@@ -137,7 +137,7 @@ describe('a failed load', () => {
     expect(store.select(selectLifetimeTotal)).toBe(65);
   });
 
-  it('exports every row as it is stored', async () => {
+  test('exports every row as it is stored', async () => {
     const store = await loadRows(corruptRows);
     await store.dispatch(exportRawData());
     expect(JSON.parse(store.getSharedText()).rows).toEqual(corruptRows);
@@ -151,26 +151,26 @@ describe('setting rejected rows aside', () => {
     return store;
   }
 
-  it('opens the readable months', async () => {
+  test('opens the readable months', async () => {
     const store = await loadAndSetAside();
     expect(store.select(selectLoadStatus)).toBe('ready');
     expect(store.select(selectLifetimeTotal)).toBe(25);
   });
 
-  it('keeps the rejected text when its month is written again', async () => {
+  test('keeps the rejected text when its month is written again', async () => {
     const store = await loadAndSetAside();
     await saveSession(store, createSessionOn('2026-02-11', 5));
-    const nextStore = await relaunch(store);
+    const nextStore = await relaunchStore(store);
     await saveSession(nextStore, createSessionOn(TODAY, 5));
     expect(Object.values(nextStore.storage.getRows())).toContain(truncatedText);
   });
 
-  it('keeps the clip files that the rejected row may refer to', async () => {
-    const store = await relaunch(await loadAndSetAside());
-    expect([...store.clipFiles]).toEqual([clip.fileUri]);
+  test('keeps the clip files that the rejected row may refer to', async () => {
+    const store = await relaunchStore(await loadAndSetAside());
+    expect(store.getClipFileUris()).toEqual([clip.fileUri]);
   });
 
-  it('keeps the original when the copy cannot be written', async () => {
+  test('keeps the original when the copy cannot be written', async () => {
     const store = await loadRows(corruptRows);
     store.storage.faults.write = 'rejected';
     await store.dispatch(setAsideRejectedRows());
@@ -178,7 +178,7 @@ describe('setting rejected rows aside', () => {
     expect(store.storage.getRows()).toEqual(corruptRows);
   });
 
-  it('keeps intact rows when only the reads are corrupt', async () => {
+  test('keeps intact rows when only the reads are corrupt', async () => {
     const store = createTestStore(rows);
     store.storage.faults.read = 'corrupt';
     await store.dispatch(loadStoredData());
@@ -186,7 +186,7 @@ describe('setting rejected rows aside', () => {
     expect(store.storage.getRows()).toEqual(rows);
   });
 
-  it('lets a reset remove the rejected text', async () => {
+  test('lets a reset remove the rejected text', async () => {
     const store = await loadAndSetAside();
     await store.dispatch(resetAllData());
     await waitForIdle();

@@ -16,40 +16,46 @@ import {
 } from '@/store/statistics';
 import { selectEarnedTitles, selectProvisionalTitles } from '@/store/titles';
 
-import { createSessionOn, loadRecords, relaunch, saveSession, TODAY } from './createTestStore';
+import {
+  createSessionOn,
+  loadRecords,
+  relaunchStore,
+  saveSession,
+  TODAY,
+} from '../support/testStore';
 
 async function startSessionWithClip(count: number) {
   const store = await loadRecords();
   const session = createSessionOn(TODAY, count);
   const clip = createClip(session);
-  store.clipFiles.add(clip.fileUri);
+  store.addClipFile(clip.fileUri);
   store.dispatch(checkpointSession(session));
   return { store, session, clip };
 }
 
 describe('filing', () => {
-  it('saves the session once when it is requested twice', async () => {
+  test('saves the session once when it is requested twice', async () => {
     const { store } = await startSessionWithClip(12);
     await Promise.all([store.dispatch(filePendingSession()), store.dispatch(filePendingSession())]);
     expect(store.select(selectSessionsOnDate, TODAY)).toHaveLength(1);
     expect(store.select(selectPendingSession)).toBeNull();
   });
 
-  it('saves neither a session with a count of 0 nor its clip', async () => {
+  test('saves neither a session with a count of 0 nor its clip', async () => {
     const { store, clip } = await startSessionWithClip(0);
     await store.dispatch(attachClip(clip));
     await store.dispatch(filePendingSession());
     expect(store.select(selectSessionsOnDate, TODAY)).toEqual([]);
-    expect(store.clipFiles.size).toBe(0);
+    expect(store.getClipFileUris()).toEqual([]);
   });
 
-  it('files the pending session when another one starts', async () => {
+  test('files the pending session when another one starts', async () => {
     const { store } = await startSessionWithClip(12);
     store.dispatch(checkpointSession(createSessionOn(TODAY, 0)));
     expect(store.select(selectLifetimeTotal)).toBe(12);
   });
 
-  it('ignores a late checkpoint of a filed session', async () => {
+  test('ignores a late checkpoint of a filed session', async () => {
     const { store, session } = await startSessionWithClip(12);
     await store.dispatch(filePendingSession());
     store.dispatch(checkpointSession(session));
@@ -58,15 +64,15 @@ describe('filing', () => {
 });
 
 describe('discarding', () => {
-  it('drops the session and its clip for good', async () => {
+  test('drops the session and its clip for good', async () => {
     const { store, clip } = await startSessionWithClip(12);
     await store.dispatch(attachClip(clip));
     await store.dispatch(discardPendingSession());
-    expect(store.clipFiles.size).toBe(0);
-    expect((await relaunch(store)).select(selectLifetimeTotal)).toBe(0);
+    expect(store.getClipFileUris()).toEqual([]);
+    expect((await relaunchStore(store)).select(selectLifetimeTotal)).toBe(0);
   });
 
-  it('ignores a late checkpoint of the discarded session', async () => {
+  test('ignores a late checkpoint of the discarded session', async () => {
     const { store, session } = await startSessionWithClip(12);
     await store.dispatch(discardPendingSession());
     store.dispatch(checkpointSession(session));
@@ -75,7 +81,7 @@ describe('discarding', () => {
 });
 
 describe('attaching a clip', () => {
-  it('keeps the clip through later checkpoints', async () => {
+  test('keeps the clip through later checkpoints', async () => {
     const { store, session, clip } = await startSessionWithClip(4);
     await store.dispatch(attachClip(clip));
     store.dispatch(checkpointSession({ ...session, count: 10, correctedCount: 10 }));
@@ -83,7 +89,7 @@ describe('attaching a clip', () => {
     expect(store.select(selectPendingSession)?.clipId).toBe(clip.id);
   });
 
-  it('links a clip that finishes after its session was filed', async () => {
+  test('links a clip that finishes after its session was filed', async () => {
     const { store, session, clip } = await startSessionWithClip(2);
     await store.dispatch(filePendingSession());
     await store.dispatch(attachClip(clip));
@@ -91,11 +97,11 @@ describe('attaching a clip', () => {
     expect(store.select(selectSessionById, session.id)?.clipId).toBe(clip.id);
   });
 
-  it('deletes a clip that finishes after its session was discarded', async () => {
+  test('deletes a clip that finishes after its session was discarded', async () => {
     const { store, clip } = await startSessionWithClip(2);
     await store.dispatch(discardPendingSession());
     await store.dispatch(attachClip(clip));
-    expect(store.clipFiles.size).toBe(0);
+    expect(store.getClipFileUris()).toEqual([]);
   });
 });
 
@@ -108,7 +114,7 @@ describe('provisional results', () => {
     return store;
   }
 
-  it('counts the pending session only in the selectors that ask for it', async () => {
+  test('counts the pending session only in the selectors that ask for it', async () => {
     const store = await checkpointThirdDay();
     expect(store.select(selectDayTotal, TODAY).total).toBe(0);
     expect(store.select(selectTotalWithPending)).toBe(80);
@@ -116,7 +122,7 @@ describe('provisional results', () => {
     expect(store.select(selectCurrentStreakWithPending)).toBe(3);
   });
 
-  it('lists the titles that filing would earn, without awarding them', async () => {
+  test('lists the titles that filing would earn, without awarding them', async () => {
     const store = await checkpointThirdDay();
     expect(store.select(selectProvisionalTitles)).toMatchObject([
       { id: 'dewdrop' },
@@ -125,7 +131,7 @@ describe('provisional results', () => {
     expect(store.select(selectEarnedTitles)).toEqual([]);
   });
 
-  it('does not list a title that is already earned', async () => {
+  test('does not list a title that is already earned', async () => {
     const store = await loadRecords();
     await saveSession(store, createSessionOn(TODAY, 100));
     store.dispatch(checkpointSession(createSessionOn(TODAY, 100)));

@@ -8,7 +8,7 @@ import type { Session } from '@/lib/history/types';
 import { deleteSession, editSessionCount } from '@/store/sessions';
 import { selectMonthDayTotals, selectStatistics, selectWeeklyTotals } from '@/store/statistics';
 
-import { createSessionOn, loadRecords, saveSession, TODAY } from './createTestStore';
+import { createSessionOn, loadRecords, saveSession, TODAY } from '../support/testStore';
 
 // The reference walks calendar days with date-fns and shares no code with the app.
 
@@ -49,7 +49,7 @@ const sessionsArbitrary = fc.array(
 );
 const parameters = { seed: 1, numRuns: 60 };
 
-it('gives the statistics of a brute-force reference', async () => {
+test('the store gives the statistics of a brute-force reference', async () => {
   await fc.assert(
     fc.asyncProperty(sessionsArbitrary, async (sessions) => {
       const store = await loadRecords({ sessions });
@@ -59,7 +59,7 @@ it('gives the statistics of a brute-force reference', async () => {
   );
 });
 
-it('keeps the memoised statistics correct through a save, an edit and a deletion', async () => {
+test('the store keeps the memoised statistics correct through a save, an edit and a deletion', async () => {
   await fc.assert(
     fc.asyncProperty(sessionsArbitrary, fc.nat(3), async (sessions, editedCount) => {
       const [deleted, edited, saved, ...others] = sessions;
@@ -76,7 +76,7 @@ it('keeps the memoised statistics correct through a save, an edit and a deletion
   );
 });
 
-it('gives the day totals of a brute-force reference', async () => {
+test('the store gives the day totals of a brute-force reference', async () => {
   await fc.assert(
     fc.asyncProperty(sessionsArbitrary, async (sessions) => {
       const store = await loadRecords({ sessions });
@@ -91,7 +91,7 @@ it('gives the day totals of a brute-force reference', async () => {
   );
 });
 
-it('gives the weekly totals of a brute-force reference for every first weekday', async () => {
+test('the store gives the weekly totals of a brute-force reference for every first weekday', async () => {
   await fc.assert(
     fc.asyncProperty(
       sessionsArbitrary,

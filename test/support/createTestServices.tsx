@@ -11,6 +11,8 @@ import { createFakeStorage } from '@/dev/fakes/storage';
 import { createFakeWatchBridge } from '@/dev/fakes/watchBridge';
 import { systemClock } from '@/services/device/clock';
 
+import { createFakeFileExchange } from './fileExchange';
+
 /** Tests read the camera's state from this view's props. */
 function TestPreview(props) {
   return <View testID="camera-preview" {...props} />;
@@ -28,12 +30,7 @@ export function createTestServices(storageRows = {}) {
     clipStorage,
     clock,
     diagnosticsSink: { send: jest.fn(async () => []) },
-    fileExchange: {
-      shareImage: jest.fn(async () => {}),
-      shareJsonFile: jest.fn(async () => {}),
-      pickFile: jest.fn(async () => null),
-      deleteTemporaryFiles: jest.fn(async () => {}),
-    },
+    fileExchange: createFakeFileExchange(),
     haptics: { play: jest.fn() },
     idGenerator: { createUuid: randomUUID },
     network: createFakeNetwork(),

@@ -18,13 +18,14 @@ function startSession({ isAssistEnabled = true, clockOffsetMs = 0, wrist = 'L' a
   const watch = createFakeWatchBridge({ clock, isLinked: true, clockOffsetMs, wrist });
   const link = createWatchLink({ bridge: watch, clock, saveSession: jest.fn() });
   let state = createCounterState();
-  const dispatch = (action) => (state = reduceCounter(state, action).state);
-  const showFrames = (frames) => frames.forEach((frame) => dispatch({ type: 'frame', frame }));
+  const dispatchAction = (action) => (state = reduceCounter(state, action).state);
+  const showFrames = (frames) =>
+    frames.forEach((frame) => dispatchAction({ type: 'frame', frame }));
 
   link.start();
-  link.subscribeToPunches((punch) => dispatch({ type: 'watchPunch', ...punch }));
+  link.subscribeToPunches((punch) => dispatchAction({ type: 'watchPunch', ...punch }));
   link.publishSessionState({ status: 'active', count: 0, isAssistEnabled });
-  dispatch({ type: 'start' });
+  dispatchAction({ type: 'start' });
   showFrames([...person.holdZeroPose(), ...person.punchAlternately(2)]);
 
   /** The user is out of view for `intervalMs` before each punch. Returns the watch's messages. */
@@ -40,42 +41,42 @@ function startSession({ isAssistEnabled = true, clockOffsetMs = 0, wrist = 'L' a
     watch,
     showFrames,
     punchOutOfView,
-    deliver: (messages) => messages.forEach(watch.emitMessage),
+    deliverMessages: (messages) => messages.forEach(watch.emitMessage),
     getView: () => getCounterView(state),
   };
 }
 
 test.each<Side>(['L', 'R'])('a watch on wrist %s bridges both arms in a tracking gap', (wrist) => {
-  const { punchOutOfView, deliver, getView } = startSession({ wrist });
+  const { punchOutOfView, deliverMessages, getView } = startSession({ wrist });
 
-  deliver(punchOutOfView('RLR'));
+  deliverMessages(punchOutOfView('RLR'));
 
   expect(getView()).toMatchObject({ cameraCount: 2, bridgedCount: 3 });
 });
 
 test('duplicate messages count once', () => {
-  const { punchOutOfView, deliver, getView } = startSession();
+  const { punchOutOfView, deliverMessages, getView } = startSession();
   const [first, second] = punchOutOfView('RL');
 
-  deliver([first, first, second, first, second]);
+  deliverMessages([first, first, second, first, second]);
 
   expect(getView().bridgedCount).toBe(2);
 });
 
 test('reordered messages all count', () => {
-  const { punchOutOfView, deliver, getView } = startSession();
+  const { punchOutOfView, deliverMessages, getView } = startSession();
   const [first, second, third] = punchOutOfView('RLR');
 
-  deliver([second, third, first]);
+  deliverMessages([second, third, first]);
 
   expect(getView().bridgedCount).toBe(3);
 });
 
 test('after a lost message, counting continues with the next punch that alternates', () => {
-  const { punchOutOfView, deliver, getView } = startSession();
+  const { punchOutOfView, deliverMessages, getView } = startSession();
   const [first, , third, fourth, fifth] = punchOutOfView('RLRLR');
 
-  deliver([first, third, fourth, fifth]);
+  deliverMessages([first, third, fourth, fifth]);
 
   expect(getView().bridgedCount).toBe(3);
 });
@@ -85,10 +86,10 @@ test('any order and repetition of the messages gives the same count', () => {
   const deliveryOrders = fc.shuffledSubarray([...indices, ...indices], { minLength: 12 });
   fc.assert(
     fc.property(deliveryOrders, (order) => {
-      const { punchOutOfView, deliver, getView } = startSession();
+      const { punchOutOfView, deliverMessages, getView } = startSession();
       const messages = punchOutOfView('RLRLRL');
 
-      deliver(order.map((index) => messages[index]));
+      deliverMessages(order.map((index) => messages[index]));
 
       expect(getView().bridgedCount).toBe(6);
     }),
@@ -97,53 +98,53 @@ test('any order and repetition of the messages gives the same count', () => {
 });
 
 test.each([300_000, -300_000])('a watch clock that is off by %i ms bridges a gap', (offsetMs) => {
-  const { punchOutOfView, deliver, getView } = startSession({ clockOffsetMs: offsetMs });
+  const { punchOutOfView, deliverMessages, getView } = startSession({ clockOffsetMs: offsetMs });
 
-  deliver(punchOutOfView('RL'));
+  deliverMessages(punchOutOfView('RL'));
 
   expect(getView().bridgedCount).toBe(2);
 });
 
 test('a late message for a punch that the camera counted adds nothing', () => {
-  const { person, watch, showFrames, deliver, getView } = startSession();
+  const { person, watch, showFrames, deliverMessages, getView } = startSession();
   const message = watch.createAssistMessage('R', person.getTimeMs() + 100);
   showFrames([...person.punch('R'), ...person.leaveView(600)]);
 
-  deliver([message]);
+  deliverMessages([message]);
 
   expect(getView()).toMatchObject({ cameraCount: 3, bridgedCount: 0 });
 });
 
 test('a message that arrives after the gap has closed still counts', () => {
-  const { person, showFrames, punchOutOfView, deliver, getView } = startSession();
+  const { person, showFrames, punchOutOfView, deliverMessages, getView } = startSession();
   const messages = punchOutOfView('RL');
   showFrames([...person.leaveView(400), ...person.hold(500)]);
 
-  deliver(messages);
+  deliverMessages(messages);
 
   expect(getView()).toMatchObject({ cameraCount: 2, bridgedCount: 2 });
 });
 
 test('a punch 2.9 s into a gap counts', () => {
-  const { punchOutOfView, deliver, getView } = startSession();
+  const { punchOutOfView, deliverMessages, getView } = startSession();
 
-  deliver(punchOutOfView('R', 2_900));
+  deliverMessages(punchOutOfView('R', 2_900));
 
   expect(getView()).toMatchObject({ bridgedCount: 1, trackingQuality: 'interrupted' });
 });
 
 test('a punch 3.1 s into a gap does not count', () => {
-  const { punchOutOfView, deliver, getView } = startSession();
+  const { punchOutOfView, deliverMessages, getView } = startSession();
 
-  deliver(punchOutOfView('R', 3_100));
+  deliverMessages(punchOutOfView('R', 3_100));
 
   expect(getView()).toMatchObject({ bridgedCount: 0, trackingQuality: 'lost' });
 });
 
 test('with assistance off, a gap is not filled', () => {
-  const { punchOutOfView, deliver, getView } = startSession({ isAssistEnabled: false });
+  const { punchOutOfView, deliverMessages, getView } = startSession({ isAssistEnabled: false });
 
-  deliver(punchOutOfView('RL'));
+  deliverMessages(punchOutOfView('RL'));
 
   expect(getView().bridgedCount).toBe(0);
 });

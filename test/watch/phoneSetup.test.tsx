@@ -10,7 +10,7 @@ async function getWatchStatusAfterStart(options = {}) {
   return watchBridge.receivedMessages.findLast(({ type }) => type === 'sessionState').status;
 }
 
-test('the watch hears of Camera Setup before counting starts', async () => {
+test('the watch receives the setup status before counting starts', async () => {
   expect(await getWatchStatusAfterStart()).toBe('setup');
 });
 

@@ -2,14 +2,15 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-const ROOT_DIRECTORY = path.join(__dirname, '../..');
+import { REPOSITORY_DIRECTORY } from '@/scripts/commandLine';
+
 const WEAR_RESOURCE_DIRECTORY = 'wear/src/main/res';
 
-const readText = (file) => fs.readFileSync(path.join(ROOT_DIRECTORY, file), 'utf8');
+const readText = (file) => fs.readFileSync(path.join(REPOSITORY_DIRECTORY, file), 'utf8');
 
 function listFiles(directory, extension) {
   return fs
-    .readdirSync(path.join(ROOT_DIRECTORY, directory), { recursive: true, encoding: 'utf8' })
+    .readdirSync(path.join(REPOSITORY_DIRECTORY, directory), { recursive: true, encoding: 'utf8' })
     .filter((file) => file.endsWith(extension))
     .map((file) => path.join(directory, file));
 }

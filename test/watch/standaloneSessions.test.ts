@@ -11,10 +11,10 @@ import { createStoreWatchLink } from '@/store/watchSync';
 import {
   createTestStore,
   loadRecords,
-  relaunch,
+  relaunchStore,
   TODAY,
   waitForIdle,
-} from '../store/createTestStore';
+} from '../support/testStore';
 
 const clock = { ...systemClock, getMonotonicMs: () => 0 };
 
@@ -60,7 +60,7 @@ test('a standalone run is stored as a watch session and acknowledged', async () 
 
   await finishRun(watch, { sessionId, ...fields });
 
-  expect((await relaunch(store)).select(selectSessionById, sessionId)).toMatchObject({
+  expect((await relaunchStore(store)).select(selectSessionById, sessionId)).toMatchObject({
     ...fields,
     source: 'watch',
     correctedCount: 40,
@@ -97,10 +97,10 @@ test.each([0, 1, 2])(
     await finishRun(watch, createRun(100));
     stopLink();
 
-    const nextStore = await relaunch(store);
+    const nextStore = await relaunchStore(store);
     startLink(nextStore, watch);
 
-    expect((await relaunch(nextStore)).select(selectLifetimeTotal)).toBe(100);
+    expect((await relaunchStore(nextStore)).select(selectLifetimeTotal)).toBe(100);
     expect(watch.getOutboxIds()).toEqual([]);
   },
 );
@@ -123,7 +123,7 @@ test('a resent run retries the write that failed', async () => {
 
   await resendOutbox(watch);
 
-  expect((await relaunch(store)).select(selectLifetimeTotal)).toBe(40);
+  expect((await relaunchStore(store)).select(selectLifetimeTotal)).toBe(40);
 });
 
 test('a run that was sent before the records loaded arrives when the link starts', async () => {

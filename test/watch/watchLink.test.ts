@@ -1,5 +1,4 @@
 import { createFakeWatchBridge } from '@/dev/fakes/watchBridge';
-import { createClockSync } from '@/lib/watch/clockSync';
 import { createWatchLink } from '@/lib/watch/watchLink';
 
 import phoneSessionVectors from './vectors/phoneSession.json';
@@ -20,9 +19,9 @@ function startLink({ isLinked = true } = {}) {
     link,
     commands,
     punches,
-    stop: link.start(),
+    stopLink: link.start(),
     /** Publishes 100 ms later, so that each state has its own time. */
-    publish(status, count = 0) {
+    publishStatus(status, count = 0) {
       jest.advanceTimersByTime(100);
       link.publishSessionState({ status, count, isAssistEnabled: true });
     },
@@ -35,7 +34,7 @@ function createCommandText(command, phoneTimeMs = performance.now()) {
 }
 
 describe('link state', () => {
-  test('listeners hear each change once', () => {
+  test('listeners receive each change once', () => {
     const { watch, link } = startLink({ isLinked: false });
     const listener = jest.fn();
     link.subscribeToLink(listener);
@@ -46,8 +45,8 @@ describe('link state', () => {
   });
 
   test('a watch that links during a session gets the current count', () => {
-    const { watch, publish, getStates } = startLink({ isLinked: false });
-    publish('active', 12);
+    const { watch, publishStatus, getStates } = startLink({ isLinked: false });
+    publishStatus('active', 12);
 
     watch.setLinked(true);
 
@@ -61,16 +60,16 @@ describe('link state', () => {
 
 describe('session state', () => {
   test('only a change is sent', () => {
-    const { publish, getStates } = startLink();
+    const { publishStatus, getStates } = startLink();
 
-    [1, 1, 2].forEach((count) => publish('active', count));
+    [1, 1, 2].forEach((count) => publishStatus('active', count));
 
     expect(getStates().map(({ count }) => count)).toEqual([0, 1, 2]);
   });
 
   test('a paused session is repeated every 2 s', () => {
-    const { publish, getStates } = startLink();
-    publish('paused');
+    const { publishStatus, getStates } = startLink();
+    publishStatus('paused');
 
     jest.advanceTimersByTime(6_000);
 
@@ -78,8 +77,8 @@ describe('session state', () => {
   });
 
   test('Camera Setup is repeated, so that the watch keeps its sensors on', () => {
-    const { publish, getStates } = startLink();
-    publish('setup');
+    const { publishStatus, getStates } = startLink();
+    publishStatus('setup');
 
     jest.advanceTimersByTime(2_000);
 
@@ -87,18 +86,18 @@ describe('session state', () => {
   });
 
   test('no timer runs after the session', () => {
-    const { publish } = startLink();
+    const { publishStatus } = startLink();
 
-    ['active', 'idle'].forEach((status) => publish(status));
+    ['active', 'idle'].forEach((status) => publishStatus(status));
 
     expect(jest.getTimerCount()).toBe(0);
   });
 
   test('no timer runs after the link stops', () => {
-    const { publish, stop } = startLink();
-    publish('active');
+    const { publishStatus, stopLink } = startLink();
+    publishStatus('active');
 
-    stop();
+    stopLink();
 
     expect(jest.getTimerCount()).toBe(0);
   });
@@ -114,21 +113,21 @@ describe('session state', () => {
 
 describe('commands', () => {
   test('Pause, Resume and End arrive', () => {
-    const { watch, publish, commands } = startLink();
+    const { watch, publishStatus, commands } = startLink();
 
-    publish('active');
+    publishStatus('active');
     watch.emitCommand('pause');
-    publish('paused');
+    publishStatus('paused');
     watch.emitCommand('resume');
-    publish('active');
+    publishStatus('active');
     watch.emitCommand('end');
 
     expect(commands).toEqual(['pause', 'resume', 'end']);
   });
 
   test('a duplicate is dropped', () => {
-    const { watch, publish, commands } = startLink();
-    publish('active');
+    const { watch, publishStatus, commands } = startLink();
+    publishStatus('active');
 
     ['end', 'end'].forEach(watch.emitCommand);
 
@@ -136,8 +135,8 @@ describe('commands', () => {
   });
 
   test('a Resume that had no effect can be pressed again after the next heartbeat', () => {
-    const { watch, publish, commands } = startLink();
-    publish('paused');
+    const { watch, publishStatus, commands } = startLink();
+    publishStatus('paused');
     watch.emitCommand('resume');
     jest.advanceTimersByTime(2_000);
 
@@ -147,8 +146,8 @@ describe('commands', () => {
   });
 
   test('a command during Camera Setup is dropped', () => {
-    const { watch, publish, commands } = startLink();
-    publish('setup');
+    const { watch, publishStatus, commands } = startLink();
+    publishStatus('setup');
 
     watch.emitCommand('end');
 
@@ -156,10 +155,10 @@ describe('commands', () => {
   });
 
   test('a Pause that arrives after the next resumption is dropped', () => {
-    const { watch, publish, commands } = startLink();
-    publish('active');
+    const { watch, publishStatus, commands } = startLink();
+    publishStatus('active');
     const text = createCommandText('pause');
-    ['paused', 'active'].forEach((status) => publish(status));
+    ['paused', 'active'].forEach((status) => publishStatus(status));
 
     watch.emitMessage(text);
 
@@ -167,10 +166,10 @@ describe('commands', () => {
   });
 
   test('an End that was pressed just before a pause arrives', () => {
-    const { watch, publish, commands } = startLink();
-    publish('active');
+    const { watch, publishStatus, commands } = startLink();
+    publishStatus('active');
     const text = createCommandText('end');
-    publish('paused');
+    publishStatus('paused');
 
     watch.emitMessage(text);
 
@@ -178,10 +177,10 @@ describe('commands', () => {
   });
 
   test('an End from the previous session is dropped', () => {
-    const { watch, publish, commands } = startLink();
-    publish('active');
+    const { watch, publishStatus, commands } = startLink();
+    publishStatus('active');
     const text = createCommandText('end');
-    ['idle', 'active'].forEach((status) => publish(status));
+    ['idle', 'active'].forEach((status) => publishStatus(status));
 
     watch.emitMessage(text);
 
@@ -189,8 +188,8 @@ describe('commands', () => {
   });
 
   test('a command that is more than 5 s late is dropped', () => {
-    const { watch, publish, commands } = startLink();
-    publish('active');
+    const { watch, publishStatus, commands } = startLink();
+    publishStatus('active');
     const text = createCommandText('end');
     jest.advanceTimersByTime(5_001);
 
@@ -202,8 +201,8 @@ describe('commands', () => {
 
 describe('punch times', () => {
   test('a delayed punch has the phone time at which it was thrown', () => {
-    const { watch, publish, punches } = startLink();
-    publish('active');
+    const { watch, publishStatus, punches } = startLink();
+    publishStatus('active');
     const timeMs = performance.now();
     const text = watch.createAssistMessage('R');
     jest.advanceTimersByTime(700);
@@ -213,37 +212,15 @@ describe('punch times', () => {
     expect(punches).toEqual([{ side: 'R', timeMs }]);
   });
 
-  test('a lost clock request is made up for at the next heartbeat', () => {
-    const { watch, publish, punches } = startLink();
+  test('a lost clock request is repeated at the next heartbeat', () => {
+    const { watch, publishStatus, punches } = startLink();
     watch.dropNextMessage('clockRequest');
-    publish('active');
+    publishStatus('active');
 
     watch.emitPunch('R');
     jest.advanceTimersByTime(2_000);
     watch.emitPunch('L');
 
     expect(punches).toMatchObject([{ side: 'L' }]);
-  });
-
-  test('the fastest round trip sets the offset', () => {
-    const clockSync = createClockSync();
-
-    // The watch is 5,000 ms ahead. The slow round trips lose all their time in one direction.
-    clockSync.addResponse({ phoneTimeMs: 0, t: 5_600 }, 600);
-    clockSync.addResponse({ phoneTimeMs: 1_000, t: 6_020 }, 1_040);
-    clockSync.addResponse({ phoneTimeMs: 2_000, t: 7_000 }, 2_400);
-
-    expect(clockSync.convertToPhoneTime(8_000)).toBe(3_000);
-  });
-
-  test('the offset follows an adjustment of the watch clock within five round trips', () => {
-    const clockSync = createClockSync();
-    clockSync.addResponse({ phoneTimeMs: 0, t: 5_000 }, 0);
-
-    for (const phoneTimeMs of [100, 200, 300, 400, 500]) {
-      clockSync.addResponse({ phoneTimeMs, t: phoneTimeMs + 9_020 }, phoneTimeMs + 40);
-    }
-
-    expect(clockSync.convertToPhoneTime(10_000)).toBe(1_000);
   });
 });

@@ -1,9 +1,11 @@
 import type { CDPSession, Page } from '@playwright/test';
 import path from 'node:path';
 
+import { REPOSITORY_DIRECTORY } from '@/scripts/commandLine';
+
 import { setTextScale } from './textScale';
 
-const CAPTURE_DIRECTORY = path.resolve(__dirname, '../../../.cache/e2e/captures');
+const CAPTURE_DIRECTORY = path.join(REPOSITORY_DIRECTORY, '.cache/e2e/captures');
 /** Long enough for a layout pass and the animations that run in JavaScript. */
 const SETTLE_MS = 450;
 

@@ -1,24 +1,27 @@
 import { randomUUID } from 'node:crypto';
 
+import { createFakeClipStorage } from '@/dev/fakes/clipStorage';
 import { createFakeNetwork } from '@/dev/fakes/network';
 import { createFakeStorage } from '@/dev/fakes/storage';
 import { createSession } from '@/dev/recordFactories';
 import { createStorageRows, type StoredRecords } from '@/dev/storedRecords';
 import type { Session } from '@/lib/history/types';
 import { systemClock } from '@/services/device/clock';
-import type { PickedFile } from '@/services/fileExchange';
 import type { Services } from '@/services/types';
 import { createAppStore, type RootState } from '@/store/createStore';
 import { loadStoredData } from '@/store/loading';
 import { checkpointSession, filePendingSession } from '@/store/pendingSession';
 
-import { createFakeDiagnosticsSink } from '../support/diagnosticsSink';
+import { createFakeDiagnosticsSink } from './diagnosticsSink';
+import { createFakeFileExchange } from './fileExchange';
 
 export const TODAY = '2026-03-18';
 
 /** A store on `rows` that has not loaded yet, with the services that the store uses. */
 export function createTestStore(rows: Record<string, string> = {}, clipFileUris: string[] = []) {
-  const clipFiles = new Set(clipFileUris);
+  const clipStorage = createFakeClipStorage();
+  const addClipFile = (fileUri: string) => clipStorage.files.set(fileUri, { byteCount: 1 });
+  clipFileUris.forEach(addClipFile);
   const clock = {
     ...systemClock,
     date: new Date(`${TODAY}T12:00`),
@@ -30,20 +33,14 @@ export function createTestStore(rows: Record<string, string> = {}, clipFileUris:
     network: createFakeNetwork(),
     diagnosticsSink: createFakeDiagnosticsSink(),
     idGenerator: { createUuid: randomUUID },
-    clipStorage: {
-      listFiles: jest.fn(async () => [...clipFiles]),
-      deleteFile: jest.fn(async (fileUri: string) => void clipFiles.delete(fileUri)),
-    },
-    fileExchange: {
-      shareJsonFile: jest.fn(async (_fileName: string, _text: string) => {}),
-      pickFile: jest.fn(async (): Promise<PickedFile | null> => null),
-      deleteTemporaryFiles: jest.fn(async () => {}),
-    },
+    clipStorage,
+    fileExchange: createFakeFileExchange(),
   };
   const { dispatch, getState } = createAppStore(services as unknown as Services);
   return {
     ...services,
-    clipFiles,
+    addClipFile,
+    getClipFileUris: () => [...clipStorage.files.keys()],
     dispatch,
     getState,
     select: <Args extends unknown[], Result>(
@@ -71,9 +68,9 @@ export function loadRecords(records: StoredRecords = {}) {
 }
 
 /** The next launch after `store` was terminated, with the writes that it had completed. */
-export async function relaunch(store: TestStore) {
+export async function relaunchStore(store: TestStore) {
   await waitForIdle();
-  return loadRows(store.storage.getRows(), [...store.clipFiles]);
+  return loadRows(store.storage.getRows(), store.getClipFileUris());
 }
 
 /** Runs every promise callback that is ready, without asking the store to write. */
