@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
@@ -12,7 +13,7 @@ export function CameraLoadingView({ onCancel }: { onCancel: () => void }): React
   const { t } = useLocalization();
   return (
     <View style={[styles.screen, { backgroundColor: colors.black }]}>
-      <ActivityIndicator size="large" color={colors.cream} aria-label={t('common.loading')} />
+      <Spinner size="large" color="cream" label={t('common.loading')} />
       <Text variant="heading" color="white" align="center">
         {t('session.loading')}
       </Text>

@@ -1,23 +1,18 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 
 import { ScreenBackground } from '@/components/ui/ScreenBackground';
-import { useColors } from '@/hooks/useColors';
+import { Spinner } from '@/components/ui/Spinner';
 import { useLocalization } from '@/hooks/useLocalization';
 
 /** Continues the splash screen, whose image has the same size and position. */
 export function LoadingScreen(): ReactElement {
-  const colors = useColors();
   const { t } = useLocalization();
   return (
     <ScreenBackground>
       <View style={styles.content}>
         <Image source={require('@/assets/images/splash.png')} style={styles.mark} aria-hidden />
-        <ActivityIndicator
-          color={colors.cream}
-          aria-label={t('common.loading')}
-          style={styles.spinner}
-        />
+        <Spinner color="cream" label={t('common.loading')} style={styles.spinner} />
       </View>
     </ScreenBackground>
   );

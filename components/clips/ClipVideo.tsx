@@ -1,7 +1,8 @@
 import { type VideoPlayer, VideoView } from 'expo-video';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { Spinner } from '@/components/ui/Spinner';
 import { RADIUS } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useLocalization } from '@/hooks/useLocalization';
@@ -23,9 +24,7 @@ export function ClipVideo({ player, isLoaded, style }: Props): ReactElement {
         surfaceType="textureView"
         style={styles.video}
       />
-      {!isLoaded && (
-        <ActivityIndicator color={colors.white} accessibilityLabel={t('common.loading')} />
-      )}
+      {!isLoaded && <Spinner color="white" label={t('common.loading')} />}
     </View>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { type ColorName, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -50,7 +51,7 @@ export function Button({
       aria-busy={isBusy}
       style={[styles.button, fill && [styles.filled, { backgroundColor: colors[fill] }], style]}
     >
-      {isBusy && <ActivityIndicator color={colors[content]} aria-hidden />}
+      {isBusy && <Spinner color={content} label={null} />}
       {icon && !isBusy && <Icon name={icon} color={content} />}
       <Text
         variant={fill ? 'headline' : 'bodyStrong'}
