@@ -7,6 +7,8 @@ import { extractPoseFrames } from './pose/extractPoseFrames';
 import { EVERY_FRAME } from './pose/frameSampling';
 import { loadPoseModel } from './pose/loadPoseModel';
 
+const USAGE = 'Usage: npm run count -- [--json] <video>';
+
 function formatSummary({ armedAtMs, punches }: CountResult): string {
   if (armedAtMs === null) {
     return [
@@ -25,9 +27,9 @@ function formatSummary({ armedAtMs, punches }: CountResult): string {
 runCommand(async () => {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { json: { type: 'boolean' } },
+    options: { json: { type: 'boolean' }, help: { type: 'boolean' } },
   });
-  if (positionals.length !== 1) throw new Error('Usage: npm run count -- [--json] <video>');
+  if (values.help || positionals.length !== 1) throw new Error(USAGE);
 
   const videoPath = resolveArgumentPath(positionals[0]!);
   const frames = await extractPoseFrames(videoPath, EVERY_FRAME, await loadPoseModel());

@@ -15,6 +15,10 @@ export type ArmFeatures = {
 
 export type Arms = Record<Side, ArmFeatures>;
 
+export function getOtherSide(side: Side): Side {
+  return side === 'L' ? 'R' : 'L';
+}
+
 export function measureArms(pose: Pose, trunkLength: number): Arms {
   const center = getShoulderCenter(pose);
   const measureArm = ({ shoulder, elbow, wrist }: SideLandmarks, outward: number): ArmFeatures => ({

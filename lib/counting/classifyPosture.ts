@@ -1,10 +1,19 @@
 import type { Side } from '@/lib/pose/types';
 
-import { getElbowDrop, subtractArm, type ArmFeatures, type Arms } from './armFeatures';
+import {
+  getElbowDrop,
+  getOtherSide,
+  subtractArm,
+  type ArmFeatures,
+  type Arms,
+} from './armFeatures';
 import type { BodySample } from './bodySample';
 import {
+  ARM_TRAVEL_MARGIN,
+  CHAMBER_HEIGHT_MARGIN,
+  CHAMBER_HEIGHT_RANGE,
+  CHAMBER_OFFSET_MARGIN,
   EXTENSION_THRESHOLD,
-  LOWERED_MARGIN,
   LOWERED_WRIST_HEIGHT,
   MAX_ELBOW_DROP,
   MAX_HEIGHT_ABOVE_TEMPLATE,
@@ -12,12 +21,12 @@ import {
   MAX_STOPPED_WRIST_SPEED,
   MAX_TYPICAL_DISTANCE,
   MIN_ARM_TRAVEL,
-  ZERO_POSE_MIN_REACH,
+  MIN_HIGH_PUNCH_REACH,
 } from './constants';
-import { estimateExtensions, type Templates } from './templates';
+import { estimateExtensions, getChambers, type Templates } from './templates';
 
 type Posture =
-  /** A wrist is hidden, and the other arm is not out in its place. */
+  /** A wrist that must be visible is below `MIN_LANDMARK_CONFIDENCE`. */
   | { kind: 'hidden' }
   /** A lowered, raised or outstretched arm, which is not part of the drill. */
   | { kind: 'otherMovement' }
@@ -25,18 +34,26 @@ type Posture =
   | { kind: 'transition' }
   | { kind: 'extended'; side: Side; extension: number };
 
-function hasLoweredWrist(sample: BodySample, chamberHeight: number): boolean {
-  const loweredHeight = Math.min(LOWERED_WRIST_HEIGHT, chamberHeight - LOWERED_MARGIN);
+function hasLoweredWrist({ arms, isWristVisible }: BodySample, chambers: Arms): boolean {
   const isLowered = (side: Side): boolean =>
-    sample.isWristVisible[side] && sample.arms[side].wristHeight < loweredHeight;
+    isWristVisible[side] &&
+    arms[side].wristHeight <
+      Math.min(LOWERED_WRIST_HEIGHT, chambers[side].wristHeight - CHAMBER_HEIGHT_MARGIN);
   return isLowered('L') || isLowered('R');
+}
+
+/** Crossed arms and two-handed stretches also differ between the sides, but chamber neither fist. */
+function isOutsideChamberZone(arm: ArmFeatures, chamber: ArmFeatures): boolean {
+  const maxHeight = Math.max(CHAMBER_HEIGHT_RANGE.max, chamber.wristHeight + CHAMBER_HEIGHT_MARGIN);
+  const maxOffset = Math.max(MAX_PUNCH_OFFSET, chamber.wristOffset + CHAMBER_OFFSET_MARGIN);
+  return arm.wristHeight > maxHeight || arm.wristOffset > maxOffset;
 }
 
 function isOutsidePunchZone(arm: ArmFeatures, template: ArmFeatures): boolean {
   const isWide = Math.max(arm.wristOffset, arm.elbowOffset) > MAX_PUNCH_OFFSET;
   const isRaised =
     arm.wristHeight > template.wristHeight + MAX_HEIGHT_ABOVE_TEMPLATE &&
-    arm.reach < ZERO_POSE_MIN_REACH;
+    arm.reach < MIN_HIGH_PUNCH_REACH;
   return isWide || isRaised;
 }
 
@@ -45,17 +62,22 @@ function isOutsidePunchZone(arm: ArmFeatures, template: ArmFeatures): boolean {
  * wrist has sunk below its chamber. The height of the fist is left out, as the target may vary.
  */
 function getDistanceFromTemplate(arms: Arms, template: Arms, side: Side): number {
-  const otherSide = side === 'L' ? 'R' : 'L';
+  const otherSide = getOtherSide(side);
   const chamberDrop = Math.max(0, template[otherSide].wristHeight - arms[otherSide].wristHeight);
   const arm = { ...arms[side], wristHeight: template[side].wristHeight };
   return Math.hypot(...subtractArm(arm, template[side]), chamberDrop);
 }
 
-/** The difference between the arms also changes in a curl, a swing, or when only the other moves. */
-function isPunchingArm(arm: ArmFeatures, chamber: ArmFeatures): boolean {
+function getArmTravel(arm: ArmFeatures, chamber: ArmFeatures): number {
   const elbowRise = arm.elbowHeight - chamber.elbowHeight;
   const inwardTravel = chamber.wristOffset - arm.wristOffset;
-  return elbowRise + inwardTravel >= MIN_ARM_TRAVEL && getElbowDrop(arm) <= MAX_ELBOW_DROP;
+  return elbowRise + inwardTravel;
+}
+
+/** The difference between the arms also changes in a curl, a swing, or when only the other moves. */
+function isPunchingArm(arm: ArmFeatures, template: ArmFeatures, chamber: ArmFeatures): boolean {
+  const minTravel = Math.min(MIN_ARM_TRAVEL, getArmTravel(template, chamber) - ARM_TRAVEL_MARGIN);
+  return getArmTravel(arm, chamber) >= minTravel && getElbowDrop(arm) <= MAX_ELBOW_DROP;
 }
 
 /** A block or a brow wipe passes through the punch zone, whereas a punch ends there. */
@@ -64,12 +86,7 @@ function isPunchComplete({ arms, wristSpeed }: BodySample, template: Arms, side:
   return isTypical || wristSpeed <= MAX_STOPPED_WRIST_SPEED;
 }
 
-/** `chamber` is the right arm of the zero pose. */
-export function classifyPosture(
-  sample: BodySample,
-  templates: Templates,
-  chamber: ArmFeatures,
-): Posture {
+export function classifyPosture(sample: BodySample, templates: Templates): Posture {
   const extensions = estimateExtensions(templates, sample.arms);
   const side = extensions.R > extensions.L ? 'R' : 'L';
   const extension = extensions[side];
@@ -80,12 +97,21 @@ export function classifyPosture(
   const isTracked = isExtended ? isWristVisible[side] : isWristVisible.L && isWristVisible.R;
   if (!isTracked) return { kind: 'hidden' };
 
-  if (hasLoweredWrist(sample, chamber.wristHeight)) return { kind: 'otherMovement' };
+  const chambers = getChambers(templates);
+  if (hasLoweredWrist(sample, chambers)) return { kind: 'otherMovement' };
   if (!isExtended) return { kind: 'transition' };
 
   const arm = sample.arms[side];
   const template = templates[side];
   if (isOutsidePunchZone(arm, template[side])) return { kind: 'otherMovement' };
-  const isPunch = isPunchingArm(arm, chamber) && isPunchComplete(sample, template, side);
+
+  const otherSide = getOtherSide(side);
+  const otherArm = sample.arms[otherSide];
+  if (isWristVisible[otherSide] && isOutsideChamberZone(otherArm, chambers[otherSide])) {
+    return { kind: 'otherMovement' };
+  }
+
+  const isPunch =
+    isPunchingArm(arm, template[side], chambers[side]) && isPunchComplete(sample, template, side);
   return isPunch ? { kind: 'extended', side, extension } : { kind: 'transition' };
 }

@@ -28,7 +28,7 @@ export const MAX_HEIGHT_DIFFERENCE = 0.36;
 
 export const ZERO_POSE_HOLD_MS = 1000;
 /** Forward reach of the left wrist, in shoulder widths. A raised arm has less. */
-export const ZERO_POSE_MIN_REACH = 0.85;
+export const ZERO_POSE_MIN_REACH = 0.75;
 /** Up to `maxHeight`, where it is not a rising block, this lead over the right wrist is enough. */
 export const ZERO_POSE_REACH_LEAD = { min: 0.6, maxHeight: 0.2 };
 /** Distance of the elbow below the middle of a straight arm. A middle block has more. */
@@ -49,11 +49,13 @@ export const EXTENSION_THRESHOLD = 0.85;
 export const MIN_PUNCH_INTERVAL_MS = 150;
 /** Rise of the elbow plus inward travel of the fist, from the chamber. A curl or a swing has none. */
 export const MIN_ARM_TRAVEL = 0.025;
+/** Travel within this margin of the template's is also enough, as low punches have little. */
+export const ARM_TRAVEL_MARGIN = 0.2;
 /** An arm this near to its template counts at once. Any other must first stop moving. */
 export const MAX_TYPICAL_DISTANCE = 0.27;
 /** Vertical speed of a wrist that has stopped, in trunk lengths a second. */
 export const MAX_STOPPED_WRIST_SPEED = 1;
-/** The share by which a template moves towards each punch. */
+/** The fraction by which a template moves towards each punch. */
 export const ADAPTATION_RATE = 0.35;
 /** Adaptation stops before the two templates are so close that noise could cross between them. */
 export const MIN_TEMPLATE_SEPARATION = 0.45;
@@ -66,9 +68,14 @@ export const MAX_ELBOW_DROP = 0.4;
 export const MAX_PUNCH_OFFSET = 0.62;
 /** A wrist this far above its template is blocking or wiping, unless it reaches forward. */
 export const MAX_HEIGHT_ABOVE_TEMPLATE = 0.6;
-/** A wrist is lowered below this height, and `LOWERED_MARGIN` below the user's own chamber. */
+/** The forward reach, in shoulder widths, that exempts a wrist from that limit. */
+export const MIN_HIGH_PUNCH_REACH = 0.85;
+/** A wrist is lowered below this height, unless it is within `CHAMBER_HEIGHT_MARGIN`. */
 export const LOWERED_WRIST_HEIGHT = -0.82;
-export const LOWERED_MARGIN = 0.15;
+/** A wrist this near to the height of the user's own chamber is never too low or too high. */
+export const CHAMBER_HEIGHT_MARGIN = 0.15;
+/** A wrist beyond `MAX_PUNCH_OFFSET`, and this far outside the user's chamber, is not chambered. */
+export const CHAMBER_OFFSET_MARGIN = 0.35;
 /** A rest begins after this long in a pose that is not part of the drill. */
 export const OTHER_MOVEMENT_TIMEOUT_MS = 400;
 /** A rest also begins after this long with no fist out, as with both hands on the hips. */

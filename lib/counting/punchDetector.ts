@@ -76,7 +76,7 @@ function trackPeak(
 export function observeFrame(detector: PunchDetector, frame: PoseFrame): Observation | null {
   const sample = sampleUser(detector, frame);
   if (!sample) return null;
-  const posture = classifyPosture(sample, detector.templates, detector.profile.zeroPose.R);
+  const posture = classifyPosture(sample, detector.templates);
   if (posture.kind === 'hidden') return null;
 
   const { timeMs, arms } = sample;

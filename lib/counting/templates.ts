@@ -10,6 +10,11 @@ export function createTemplates(zeroPose: Arms): Templates {
   return { L: zeroPose, R: { L: zeroPose.R, R: zeroPose.L } };
 }
 
+/** How each arm looks while the other fist is out. */
+export function getChambers(templates: Templates): Arms {
+  return { L: templates.R.L, R: templates.L.R };
+}
+
 /** The difference between the arms cancels what they share, such as sway and camera tilt. */
 function subtractDifferences(first: Arms, second: Arms): number[] {
   const secondDifference = subtractArm(second.R, second.L);

@@ -18,33 +18,33 @@ test('arms once, with the left fist out', () => {
   expect(counter.getView()).toMatchObject({ status: 'armed', extendedSide: 'L' });
 });
 
-test('reports the elapsed share of the 1 s hold', () => {
+test('reports the elapsed fraction of the 1 s hold', () => {
   const { counter, person } = startCounter({ framesPerSecond: 10 });
   person.holdZeroPose();
-  counter.feed(person.hold(1000));
+  counter.dispatchFrames(person.hold(1000));
   expect(counter.getView()).toMatchObject({
     status: 'calibrating',
     checklist: { holdProgress: 0.9 },
   });
 });
 
-test('restarts the hold when the pose is given up', () => {
+test('restarts the hold when the user leaves the zero pose', () => {
   const { counter, person } = startCounter();
-  counter.feed(person.holdZeroPose(900), person.stand(600), person.holdZeroPose(900));
+  counter.dispatchFrames(person.holdZeroPose(900), person.stand(600), person.holdZeroPose(900));
   expect(counter.getView().status).toBe('calibrating');
 });
 
 test('keeps the hold through one frame without a person', () => {
   const { counter, person } = startCounter();
-  counter.feed(person.holdZeroPose(800), person.leaveView(33), person.hold(600));
+  counter.dispatchFrames(person.holdZeroPose(800), person.leaveView(33), person.hold(600));
   expect(counter.getView().status).toBe('armed');
 });
 
 test('restarts the hold after a change of camera', () => {
   const { counter, person } = startCounter();
-  counter.feed(person.holdZeroPose(900));
+  counter.dispatchFrames(person.holdZeroPose(900));
   counter.dispatch({ type: 'start' });
-  counter.feed(person.hold(600));
+  counter.dispatchFrames(person.hold(600));
   expect(counter.getView().status).toBe('calibrating');
 });
 
@@ -60,19 +60,27 @@ test.each([
   ['a hidden left wrist', { ...extended, confidence: 0.3 }, chambered],
 ])('does not arm on %s', (_, left, right) => {
   const { counter, person } = startCounter();
-  counter.feed(person.moveArms(left, right, 2000));
+  counter.dispatchFrames(person.moveArms(left, right, 2000));
   expect(counter.getView().status).toBe('calibrating');
 });
 
 test('arms when the model places both wrists too far back', () => {
   const { counter, person } = startCounter();
-  counter.feed(person.moveArms({ ...extended, reach: 0.5 }, { ...chambered, reach: -0.6 }, 1500));
+  counter.dispatchFrames(
+    person.moveArms({ ...extended, reach: 0.5 }, { ...chambered, reach: -0.6 }, 1500),
+  );
+  expect(counter.getView().status).toBe('armed');
+});
+
+test('arms when the model underestimates the depth of the left wrist', () => {
+  const { counter, person } = startCounter();
+  counter.dispatchFrames(person.moveArms({ ...extended, reach: 0.8 }, chambered, 1500));
   expect(counter.getView().status).toBe('armed');
 });
 
 test('arms when the body hides the chambered wrist', () => {
   const { counter, person } = startCounter();
-  counter.feed(person.moveArms(extended, { ...chambered, confidence: 0.2 }, 1500));
+  counter.dispatchFrames(person.moveArms(extended, { ...chambered, confidence: 0.2 }, 1500));
   expect(counter.getView().status).toBe('armed');
 });
 
@@ -86,7 +94,7 @@ test.each([
 
 test('completes the checklist for a person who stands in view', () => {
   const { counter, person } = startCounter();
-  counter.feed(person.stand());
+  counter.dispatchFrames(person.stand());
   expect(counter.getView().checklist).toEqual({
     areShouldersVisible: true,
     areWristsVisible: true,
@@ -97,7 +105,7 @@ test('completes the checklist for a person who stands in view', () => {
 
 test('clears the checklist when frames stop', () => {
   const { counter, person } = startCounter();
-  counter.feed(person.stand());
+  counter.dispatchFrames(person.stand());
   counter.dispatch({ type: 'timer', timeMs: person.getTimeMs() + 300 });
   expect(counter.getView().checklist).toMatchObject({
     areShouldersVisible: false,

@@ -20,7 +20,7 @@ export function startCounter(options?: PoseSequenceOptions) {
     events,
     dispatch,
     getPunches,
-    feed: (...sequences: PoseFrame[][]) =>
+    dispatchFrames: (...sequences: PoseFrame[][]) =>
       sequences.flat().forEach((frame) => dispatch({ type: 'frame', frame })),
     getView: () => getCounterView(state),
     /** The counted sides in order, such as `'RLR'`. */
@@ -36,6 +36,6 @@ export function startCounter(options?: PoseSequenceOptions) {
 /** A counter that the person has just armed with the zero pose. */
 export function armCounter(options?: PoseSequenceOptions) {
   const { counter, person } = startCounter(options);
-  counter.feed(person.holdZeroPose());
+  counter.dispatchFrames(person.holdZeroPose());
   return { counter, person };
 }

@@ -7,33 +7,38 @@ const FIVE_MINUTES_MS = 5 * 60 * 1000;
 describe('a rest', () => {
   test('begins when the arms are lowered', () => {
     const { counter, person } = armCounter();
-    counter.feed(person.punch('R'), person.rest());
+    counter.dispatchFrames(person.punch('R'), person.rest());
     expect(counter.getView()).toMatchObject({ isResting: true, extendedSide: null });
   });
 
   test('begins when neither fist has been out for 3 s', () => {
     const { counter, person } = armCounter();
-    counter.feed(person.moveArms(ARM_SHAPES.chambered, ARM_SHAPES.chambered, 3500));
+    counter.dispatchFrames(person.moveArms(ARM_SHAPES.chambered, ARM_SHAPES.chambered, 3500));
     expect(counter.getView().isResting).toBe(true);
   });
 
   test('stops the active clock', () => {
     const { counter, person } = armCounter();
-    counter.feed(person.punch('R'), person.rest());
+    counter.dispatchFrames(person.punch('R'), person.rest());
     const { activeDurationMs } = counter.getView();
-    counter.feed(person.hold(5000));
+    counter.dispatchFrames(person.hold(5000));
     expect(counter.getView().activeDurationMs).toBe(activeDurationMs);
   });
 
   test('ends without a count when a fist is put out', () => {
     const { counter, person } = armCounter();
-    counter.feed(person.punch('R'), person.rest(), person.raiseFist('L'));
+    counter.dispatchFrames(person.punch('R'), person.rest(), person.raiseFist('L'));
     expect(counter.getView()).toMatchObject({ isResting: false, cameraCount: 1 });
   });
 
   test('lets the next punch be on the side of the last count', () => {
     const { counter, person } = armCounter();
-    counter.feed(person.punch('R'), person.rest(), person.raiseFist('L'), person.punch('R'));
+    counter.dispatchFrames(
+      person.punch('R'),
+      person.rest(),
+      person.raiseFist('L'),
+      person.punch('R'),
+    );
     expect(counter.getSides()).toBe('RR');
   });
 });
@@ -41,7 +46,7 @@ describe('a rest', () => {
 describe('the active clock', () => {
   test('stamps each punch with the time since arming', () => {
     const { counter, person } = armCounter();
-    counter.feed(person.punchAlternately(2));
+    counter.dispatchFrames(person.punchAlternately(2));
     const punch = counter.getPunches()[1];
     expect(punch.activeTimeMs).toBeCloseTo(punch.timeMs - counter.events[0].timeMs);
   });
@@ -57,14 +62,14 @@ describe('the active clock', () => {
 describe('a pause', () => {
   function pauseAfterOnePunch() {
     const { counter, person } = armCounter();
-    counter.feed(person.punch('R'));
+    counter.dispatchFrames(person.punch('R'));
     counter.dispatch({ type: 'pause', timeMs: person.getTimeMs() });
     return { counter, person };
   }
 
   test('counts nothing', () => {
     const { counter, person } = pauseAfterOnePunch();
-    counter.feed(person.punchAlternately(4));
+    counter.dispatchFrames(person.punchAlternately(4));
     expect(counter.getView()).toMatchObject({ status: 'paused', cameraCount: 1 });
   });
 
@@ -74,7 +79,7 @@ describe('a pause', () => {
     person.stand();
     person.skipTime(60_000);
     counter.dispatch({ type: 'resume', timeMs: person.getTimeMs() });
-    counter.feed(person.leaveView(2000), person.stand());
+    counter.dispatchFrames(person.leaveView(2000), person.stand());
     expect(counter.getView().activeDurationMs).toBe(activeDurationMs);
   });
 
@@ -82,7 +87,7 @@ describe('a pause', () => {
     const { counter, person } = pauseAfterOnePunch();
     person.relocate({ position: { x: 120, y: 280 }, scale: 0.25 });
     counter.dispatch({ type: 'resume', timeMs: person.getTimeMs() });
-    counter.feed(person.raiseFist('L'), person.punchAlternately(2));
+    counter.dispatchFrames(person.raiseFist('L'), person.punchAlternately(2));
     expect(counter.getSides()).toBe('RRL');
   });
 
@@ -96,7 +101,7 @@ describe('a pause', () => {
 describe('the idle timeout', () => {
   function waitAfterPunch(durationMs: number) {
     const { counter, person } = armCounter();
-    counter.feed(person.hold(2000), person.punch('R'));
+    counter.dispatchFrames(person.hold(2000), person.punch('R'));
     const timeMs = counter.getPunches()[0].timeMs + durationMs;
     counter.dispatch({ type: 'timer', timeMs });
     return { counter, timeMs };
@@ -123,6 +128,6 @@ describe('the idle timeout', () => {
 test('an ended session counts nothing', () => {
   const { counter, person } = armCounter();
   counter.dispatch({ type: 'end', timeMs: person.getTimeMs() });
-  counter.feed(person.punchAlternately(2));
+  counter.dispatchFrames(person.punchAlternately(2));
   expect(counter.getView()).toMatchObject({ status: 'ended', cameraCount: 0 });
 });

@@ -9,29 +9,29 @@ const SETTINGS = { seed: 1, numRuns: 40 };
 
 const sideArbitrary = fc.constantFrom('L' as const, 'R' as const);
 const shapeArbitrary = fc.constantFrom(...Object.values(ARM_SHAPES));
-const durationMs = fc.integer({ min: 30, max: 700 });
+const durationArbitrary = fc.integer({ min: 30, max: 700 });
 
-const punchStep = fc.record({
+const punchStepArbitrary = fc.record({
   type: fc.constant('punch' as const),
   side: sideArbitrary,
-  durationMs,
+  durationMs: durationArbitrary,
 });
-const anyStep = fc.oneof(
-  { weight: 6, arbitrary: punchStep },
+const anyStepArbitrary = fc.oneof(
+  { weight: 6, arbitrary: punchStepArbitrary },
   fc.record({
     type: fc.constant('move' as const),
     left: shapeArbitrary,
     right: shapeArbitrary,
-    durationMs,
+    durationMs: durationArbitrary,
   }),
   fc.record({
     type: fc.constantFrom(...(['leaveView', 'skipTime', 'holdZeroPose'] as const)),
-    durationMs,
+    durationMs: durationArbitrary,
   }),
   fc.record({ type: fc.constantFrom('pause' as const, 'resume' as const) }),
 );
-type Step = typeof anyStep extends fc.Arbitrary<infer Value> ? Value : never;
-const stepsArbitrary = fc.array(anyStep, { minLength: 10, maxLength: 30 });
+type Step = typeof anyStepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+const stepsArbitrary = fc.array(anyStepArbitrary, { minLength: 10, maxLength: 30 });
 
 /** Performs `steps`, and returns each frame with the view before it and the punches that it counted. */
 function performSteps({ counter, person }: ReturnType<typeof startCounter>, steps: Step[]) {
@@ -56,7 +56,7 @@ function performSteps({ counter, person }: ReturnType<typeof startCounter>, step
     createFrames(step).map((frame) => {
       const view = counter.getView();
       const eventCount = counter.events.length;
-      counter.feed([frame]);
+      counter.dispatchFrames([frame]);
       const punches = counter.events.slice(eventCount).filter((event) => event.type === 'punch');
       return { frame, view, punches };
     }),
@@ -64,11 +64,14 @@ function performSteps({ counter, person }: ReturnType<typeof startCounter>, step
 }
 
 test('counts start on the right and alternate, for any order of punches', () => {
-  const property = fc.property(fc.array(punchStep, { minLength: 5, maxLength: 20 }), (steps) => {
-    const session = armCounter();
-    performSteps(session, steps);
-    expect(session.counter.getSides()).toMatch(/^(RL)*R?$/);
-  });
+  const property = fc.property(
+    fc.array(punchStepArbitrary, { minLength: 5, maxLength: 20 }),
+    (steps) => {
+      const session = armCounter();
+      performSteps(session, steps);
+      expect(session.counter.getSides()).toMatch(/^(RL)*R?$/);
+    },
+  );
   fc.assert(property, SETTINGS);
 });
 
@@ -83,8 +86,11 @@ test('every count is opposite the fist that was out, so resynchronisation never 
 
 test('no two counts from either source are closer than 150 ms', () => {
   const watchPunchArbitrary = fc.record({ side: sideArbitrary, delayMs: fc.nat(1000) });
-  const script = fc.array(fc.tuple(anyStep, watchPunchArbitrary), { minLength: 10, maxLength: 30 });
-  const property = fc.property(script, (entries) => {
+  const entriesArbitrary = fc.array(fc.tuple(anyStepArbitrary, watchPunchArbitrary), {
+    minLength: 10,
+    maxLength: 30,
+  });
+  const property = fc.property(entriesArbitrary, (entries) => {
     const { counter, person } = armCounter();
     for (const [step, { side, delayMs }] of entries) {
       performSteps({ counter, person }, [step]);
@@ -135,7 +141,7 @@ test('position, scale, frame rate and start time do not change the count', () =>
     fc.integer({ min: 200, max: 800 }),
     (options, intervalMs) => {
       const { counter, person } = armCounter(options);
-      counter.feed(person.punchAlternately(8, intervalMs), person.rest());
+      counter.dispatchFrames(person.punchAlternately(8, intervalMs), person.rest());
       expect(counter.getSides()).toBe('RLRLRLRL');
     },
   );
@@ -161,8 +167,12 @@ test('NaN and missing landmarks never throw, and counting goes on after them', (
       return { ...frame, pose: { ...frame.pose!, [side]: corrupted } };
     };
     const { counter, person } = startCounter();
-    counter.feed(person.holdZeroPose(500).map(corruptFrame), person.holdZeroPose());
-    counter.feed(person.hold(300).map(corruptFrame), person.hold(100), person.punchAlternately(2));
+    counter.dispatchFrames(person.holdZeroPose(500).map(corruptFrame), person.holdZeroPose());
+    counter.dispatchFrames(
+      person.hold(300).map(corruptFrame),
+      person.hold(100),
+      person.punchAlternately(2),
+    );
     expect(counter.getSides()).toBe('RL');
   });
   fc.assert(property, SETTINGS);
@@ -170,8 +180,8 @@ test('NaN and missing landmarks never throw, and counting goes on after them', (
 
 test('a timestamp of NaN is ignored', () => {
   const { counter, person } = armCounter();
-  counter.feed([{ ...person.hold(33)[0], timeMs: NaN }]);
+  counter.dispatchFrames([{ ...person.hold(33)[0], timeMs: NaN }]);
   counter.dispatch({ type: 'timer', timeMs: NaN });
-  counter.feed(person.punch('R'));
+  counter.dispatchFrames(person.punch('R'));
   expect(counter.getPunches()[0].activeTimeMs).toBeGreaterThan(0);
 });
