@@ -1,6 +1,6 @@
 import type { PoseFrame, Side } from '@/lib/pose/types';
 
-import { MIN_PUNCH_INTERVAL_MS, TRACKING_TIMEOUT_MS } from './constants';
+import { MIN_PUNCH_INTERVAL_MS, NO_ALTERNATION_TIMEOUT_MS, TRACKING_TIMEOUT_MS } from './constants';
 import { observeFrame, type Observation } from './punchDetector';
 import {
   countPunch,
@@ -51,16 +51,22 @@ function countDeferredPunch(session: SessionState, timeMs: number): SessionTrans
 }
 
 function applyExtension(session: SessionState, side: Side, timeMs: number): SessionTransition {
+  if (session.isSynchronized && side === session.lastSide) {
+    // This rest keeps the synchronisation, so the other fist still counts.
+    const isResting = timeMs - session.lastAlternationMs >= NO_ALTERNATION_TIMEOUT_MS;
+    return { session: { ...session, isResting, deferredPunch: null }, events: [] };
+  }
+
   const punch: Punch = { timeMs, side, source: 'camera' };
   const synchronized = {
     ...session,
     lastSide: side,
     isSynchronized: true,
+    lastAlternationMs: timeMs,
     isResting: false,
     deferredPunch: null,
   };
-  const isNewPunch =
-    session.isSynchronized && side !== session.lastSide && !isCountedByOtherSource(session, punch);
+  const isNewPunch = session.isSynchronized && !isCountedByOtherSource(session, punch);
   if (!isNewPunch) return { session: synchronized, events: [] };
 
   const earliestMs = (session.recentPunches.at(-1)?.timeMs ?? -Infinity) + MIN_PUNCH_INTERVAL_MS;

@@ -80,6 +80,8 @@ export const CHAMBER_OFFSET_MARGIN = 0.35;
 export const OTHER_MOVEMENT_TIMEOUT_MS = 400;
 /** A rest also begins after this long with no fist out, as with both hands on the hips. */
 export const NO_EXTENSION_TIMEOUT_MS = 3000;
+/** After this long with only one fist seen, the user is holding it out or the other is not recognised. */
+export const NO_ALTERNATION_TIMEOUT_MS = 10_000;
 export const IDLE_TIMEOUT_MS = 5 * 60 * 1000;
 
 // Watch

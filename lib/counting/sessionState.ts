@@ -29,6 +29,8 @@ export type SessionState = {
   lastSide: Side;
   /** False after a rest, gap or pause, until a fist that is out sets `lastSide` again. */
   isSynchronized: boolean;
+  /** Capture time of the arming, or of the last frame whose fist was not a repeat of `lastSide`. */
+  lastAlternationMs: number;
   /** A punch that the camera saw within the minimum interval, with the time at which it counts. */
   deferredPunch: Punch | null;
   cameraCount: number;
@@ -54,6 +56,7 @@ export function createSessionState(profile: UserProfile, clockMs: number): Sessi
     isResting: false,
     lastSide: 'L',
     isSynchronized: true,
+    lastAlternationMs: profile.lastSample.timeMs,
     deferredPunch: null,
     cameraCount: 0,
     bridgedCount: 0,

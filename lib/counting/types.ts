@@ -49,7 +49,7 @@ export type CounterView = {
   status: CounterStatus;
   checklist: SetupChecklist;
   trackingQuality: TrackingQuality;
-  /** True from lowered arms until a fist is out again. */
+  /** True from lowered arms until a fist is out again, and while the fists do not alternate. */
   isResting: boolean;
   /** The fist that is out; null before arming and while it is unknown. */
   extendedSide: Side | null;

@@ -17,6 +17,18 @@ describe('a rest', () => {
     expect(counter.getView().isResting).toBe(true);
   });
 
+  test('begins when only one fist has been seen for 10 s', () => {
+    const { counter, person } = armCounter();
+    counter.dispatchFrames(...Array.from({ length: 20 }, () => person.punch('R')));
+    expect(counter.getView()).toMatchObject({ isResting: true, cameraCount: 1 });
+  });
+
+  test('with one fist held out ends with a count of the other fist', () => {
+    const { counter, person } = armCounter();
+    counter.dispatchFrames(person.hold(11_000), person.punch('R'));
+    expect(counter.getView()).toMatchObject({ isResting: false, cameraCount: 1 });
+  });
+
   test('stops the active clock', () => {
     const { counter, person } = armCounter();
     counter.dispatchFrames(person.punch('R'), person.rest());
