@@ -93,7 +93,7 @@ test('follows a chamber that sinks during a long session', () => {
       person.moveArms(extended, chamber, 700, 130),
     );
   }
-  expect(counter.getView().cameraCount).toBe(40);
+  expect(counter.getView()).toMatchObject({ cameraCount: 40, isResting: false });
 });
 
 test('counts low punches after the user turns slightly to one side', () => {
