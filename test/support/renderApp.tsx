@@ -51,3 +51,8 @@ export async function pressControl(role, name) {
 export const pressButton = (name) => pressControl('button', name);
 
 export const openTab = (name) => pressControl('tab', name);
+
+export async function setForeground(services: TestServices, isForeground: boolean) {
+  act(() => services.appLifecycle.setForeground(isForeground));
+  await advanceTime();
+}

@@ -45,3 +45,7 @@ export function countSounds(services: TestServices, soundName) {
 export function getSpokenTexts(services: TestServices) {
   return services.speechSynthesizer.speak.mock.calls.map(([text]) => text);
 }
+
+export function getPreview() {
+  return screen.getByTestId('camera-preview', { includeHiddenElements: true });
+}
