@@ -34,7 +34,6 @@ export function SkeletonOverlay({ counter, isMirrored }: Props): ReactElement | 
 
   return (
     <Svg
-      testID="skeleton"
       width="100%"
       height="100%"
       viewBox={`0 0 ${frame.width} ${frame.height}`}

@@ -1,6 +1,5 @@
+import type { Point } from '@/lib/counting/poseGeometry';
 import type { Landmark, Pose, PoseFrame, Side } from '@/lib/pose/types';
-
-type Point = { x: number; y: number };
 
 export type SkeletonGeometry = {
   /** An SVG path of the trunk and both arms, in frame pixels. */

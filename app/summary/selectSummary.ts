@@ -5,7 +5,7 @@ import type { Clip, DayTotal, Session } from '@/lib/history/types';
 import { selectPendingClip } from '@/store/clips';
 import type { RootState } from '@/store/createStore';
 import { selectPendingSession } from '@/store/pendingSession';
-import { selectDayTotal } from '@/store/statistics';
+import { selectDayTotal, selectTotalWithPending } from '@/store/statistics';
 import { selectProvisionalTitles } from '@/store/titles';
 
 type Summary = {
@@ -23,10 +23,15 @@ function selectFiledDayTotal(state: RootState): DayTotal | null {
 
 /** Undefined when no session is pending. */
 export const selectSummary = createSelector(
-  [selectPendingSession, selectPendingClip, selectProvisionalTitles, selectFiledDayTotal],
-  (session, clip, newTitles, filedDay): Summary | undefined => {
+  [
+    selectPendingSession,
+    selectPendingClip,
+    selectProvisionalTitles,
+    selectFiledDayTotal,
+    selectTotalWithPending,
+  ],
+  (session, clip, newTitles, filedDay, total): Summary | undefined => {
     if (!session || !filedDay) return undefined;
-    const total = filedDay.total + session.correctedCount;
     const day = { ...filedDay, total, goalMet: total >= filedDay.goal };
     return { session, clip, newTitles, day };
   },

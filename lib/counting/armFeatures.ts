@@ -1,3 +1,4 @@
+import { clampValue } from '@/lib/clampValue';
 import type { Pose, Side, SideLandmarks } from '@/lib/pose/types';
 
 import { MAX_HEIGHT_DIFFERENCE, OFFSET_WEIGHT, REACH_WEIGHT } from './constants';
@@ -57,7 +58,7 @@ export function getElbowDrop({ wristHeight, elbowHeight }: ArmFeatures): number 
 /** `first` minus `second`, as a vector whose components are weighted by their reliability. */
 export function subtractArm(first: ArmFeatures, second: ArmFeatures): number[] {
   const clampHeight = (height: number): number =>
-    Math.max(-MAX_HEIGHT_DIFFERENCE, Math.min(MAX_HEIGHT_DIFFERENCE, height));
+    clampValue(height, -MAX_HEIGHT_DIFFERENCE, MAX_HEIGHT_DIFFERENCE);
   return [
     clampHeight(first.wristHeight - second.wristHeight),
     clampHeight(first.elbowHeight - second.elbowHeight),

@@ -1,3 +1,4 @@
+import { getMedian } from '@/lib/getMedian';
 import type { PoseFrame } from '@/lib/pose/types';
 
 import { createArms, type Arms } from './armFeatures';
@@ -31,10 +32,6 @@ export const EMPTY_CALIBRATION: Calibration = {
   },
   heldSamples: [],
 };
-
-function getMedian(values: number[]): number {
-  return [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)]!;
-}
 
 function classifyDistance(widthRatio: number): SetupChecklist['distance'] {
   if (widthRatio > SETUP_WIDTH_RANGE.max) return 'tooClose';
